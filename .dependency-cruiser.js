@@ -1,0 +1,42 @@
+/** Each layer, and the layers that it may import. See docs/architecture.md. */
+const LAYERS = {
+  engine: [],
+  model: ['engine'],
+  formats: ['model'],
+  state: ['model', 'formats'],
+  platform: ['state', 'formats', 'model'],
+  ui: [],
+  screens: ['ui', 'state', 'formats', 'model'],
+  app: ['screens', 'platform', 'state', 'ui'],
+  cli: ['formats', 'model'],
+};
+
+module.exports = {
+  forbidden: [
+    ...Object.entries(LAYERS).map(([layer, allowed]) => ({
+      name: `${layer}-imports`,
+      severity: 'error',
+      from: { path: `^src/${layer}/` },
+      to: { path: '^(src|test)/', pathNot: `^src/(${[layer, ...allowed].join('|')})/` },
+    })),
+    {
+      name: 'no-react-below-screens',
+      severity: 'error',
+      from: { path: '^src/(engine|model|formats|state|cli)/' },
+      to: { path: '^node_modules/(react|expo|mobx-react|@types/react)' },
+    },
+    { name: 'no-cycles', severity: 'error', from: {}, to: { circular: true } },
+    { name: 'resolves', severity: 'error', from: {}, to: { couldNotResolve: true } },
+  ],
+  options: {
+    exclude: '^src/.*\\.test\\.tsx?$',
+    doNotFollow: 'node_modules',
+    tsPreCompilationDeps: true,
+    tsConfig: { fileName: 'tsconfig.json' },
+    enhancedResolveOptions: {
+      exportsFields: ['exports'],
+      conditionNames: ['import', 'require', 'default'],
+      mainFields: ['main', 'module', 'types'],
+    },
+  },
+};
