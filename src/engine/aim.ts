@@ -1,0 +1,90 @@
+import { flyTo, flyToLanding, GRAVITY_MPS2, launch, type Projectile } from './flight';
+import { goldenSectionMinimum } from './golden-section';
+
+const { abs, asin, cos, exp, min, PI, sin } = Math;
+
+const MAX_ANGLE_RAD = PI / 4;
+/** Uphill, the launch stays this far short of the vertical. */
+const VERTICAL_MARGIN_RAD = 0.02;
+const MISS_TOLERANCE_M = 5e-6;
+/** A larger last correction means a miss that hardly depends on the angle, where it could overshoot. */
+const MAX_POLISH_RAD = 2e-6;
+const LONGEST_SHOT_TOLERANCE_RAD = 1e-7;
+const SECANT_ONLY_SHOTS = 8;
+const MAX_SHOTS = 120;
+
+/** The lowest launch angle that hits the centre at a distance, or null when none reaches it. */
+export type Aimer = (distanceM: number) => number | null;
+
+/** How much drag multiplies the drop of a flat shot (McCoy's flat-fire solution for constant C_D). */
+function flatFireDropFactor(dragPerM: number, distanceM: number): number {
+  const z = 2 * dragPerM * distanceM;
+  return z < 1e-3 ? 1 + z / 3 : (2 * (exp(z) - 1 - z)) / (z * z);
+}
+
+export function createAimer(projectile: Projectile, slopeRad: number): Aimer {
+  const maxAngleRad = min(MAX_ANGLE_RAD, PI / 2 - slopeRad - VERTICAL_MARGIN_RAD);
+  const sinSlope = sin(slopeRad);
+  const dropPerM = (GRAVITY_MPS2 * cos(slopeRad) ** 2) / projectile.speedMps ** 2;
+  let longestShot: { angleRad: number; distanceM: number } | undefined;
+
+  function findLongestShot() {
+    const landingM = (angleRad: number) => flyToLanding(launch(projectile, angleRad, slopeRad));
+    const angleRad = goldenSectionMinimum(
+      (angle) => -landingM(angle),
+      0,
+      maxAngleRad,
+      LONGEST_SHOT_TOLERANCE_RAD,
+    );
+    return { angleRad, distanceM: landingM(angleRad) };
+  }
+
+  return (distanceM) => {
+    if (longestShot && distanceM > longestShot.distanceM) return null;
+
+    // The closed form for a vacuum, with the drop scaled for drag. NaN when that falls short.
+    const drop = dropPerM * distanceM * flatFireDropFactor(projectile.dragPerM, distanceM);
+    let angleRad = (asin(sinSlope + drop) - slopeRad) / 2;
+    let missPerRad =
+      (distanceM * cos(2 * angleRad + slopeRad)) / (cos(angleRad) * cos(angleRad + slopeRad));
+
+    // A shot along the line always lands low. `high` counts only once a shot there clears the target.
+    let low = 0;
+    let high = maxAngleRad;
+    let bracketed = false;
+    let lastAngleRad = 0;
+    let lastMissM = 0;
+
+    for (let shot = 0; shot < MAX_SHOTS; shot++) {
+      const trustSecant = missPerRad > 0 && (shot < SECANT_ONLY_SHOTS || shot % 2 === 1);
+      if (!(trustSecant && angleRad > low && angleRad < high)) {
+        if (!bracketed) {
+          longestShot ??= findLongestShot();
+          if (distanceM > longestShot.distanceM) return null;
+          high = longestShot.angleRad;
+          bracketed = true;
+        }
+        angleRad = (low + high) / 2;
+      }
+
+      const missM = flyTo(launch(projectile, angleRad, slopeRad), distanceM);
+      if (shot > 0) missPerRad = (missM - lastMissM) / (angleRad - lastAngleRad);
+      const correctionRad = missM / missPerRad;
+      if (abs(missM) < MISS_TOLERANCE_M && (bracketed || missPerRad > 0)) {
+        return abs(correctionRad) < MAX_POLISH_RAD ? angleRad - correctionRad : angleRad;
+      }
+
+      if (missM > 0) {
+        high = angleRad;
+        bracketed = true;
+      } else if (bracketed) {
+        low = angleRad;
+      }
+      lastAngleRad = angleRad;
+      lastMissM = missM;
+      angleRad -= correctionRad;
+    }
+    // Steeply uphill, an arrow can stall above the target at every angle that gets that far.
+    return null;
+  };
+}
