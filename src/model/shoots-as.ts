@@ -1,0 +1,50 @@
+/** The sight curve read backwards: which level distance a setting shoots. */
+import { createLevelDistances, type LevelDistances } from '@/engine/level-distance';
+
+import type { Bow } from './bow';
+import { solveRows, type SolvedRow } from './mark-list';
+import { fromMetres, toMetres, type Distance, type DistanceUnit } from './units';
+
+export { createLevelDistances, type LevelDistances };
+
+export function levelDistance(level: LevelDistances, offsetMm: number | null, unit: DistanceUnit) {
+  const metres = offsetMm === null ? null : level.distanceM(offsetMm / 1000);
+  return metres === null ? null : fromMetres(metres, unit);
+}
+
+export const isCloseRange = (level: LevelDistances, at: Distance) =>
+  toMetres(at) < level.turnRoundM;
+
+/** Below the turn-round, the longer distance that has the same mark. */
+export function closeRangeTwin(level: LevelDistances, row: SolvedRow, unit: DistanceUnit) {
+  return isCloseRange(level, row) ? levelDistance(level, row.sightOffsetMm, unit) : null;
+}
+
+export const CUT_CHART_SLOPES_DEG = Array.from({ length: 25 }, (_, index) => 5 * index - 60);
+
+export interface CutCell {
+  sightOffsetMm: number | null;
+  /** In the row's own unit; null where no level distance has this mark. */
+  shootsAs: number | null;
+}
+
+export interface CutChart {
+  distances: Distance[];
+  columns: { slopeDeg: number; cells: CutCell[] }[];
+}
+
+export function cutChart(
+  bow: Bow,
+  distances: Distance[],
+  slopesDeg = CUT_CHART_SLOPES_DEG,
+): CutChart {
+  const level = createLevelDistances(bow);
+  const columns = slopesDeg.map((slopeDeg) => ({
+    slopeDeg,
+    cells: solveRows(bow, distances, slopeDeg).map(({ sightOffsetMm, unit }) => ({
+      sightOffsetMm,
+      shootsAs: levelDistance(level, sightOffsetMm, unit)?.distance ?? null,
+    })),
+  }));
+  return { distances, columns };
+}
