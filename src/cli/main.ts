@@ -1,0 +1,4 @@
+import { version } from '../../package.json';
+import { createProgram } from './program';
+
+void createProgram(version).parseAsync();

@@ -1,0 +1,42 @@
+/** Words that a list carries wherever it goes: screen, terminal, CSV or paper. */
+import { describeAir } from '@/model/air';
+import { todaysAir } from '@/model/bow';
+import type { Configuration } from '@/model/configuration';
+import type { MarkRow } from '@/model/mark-list';
+import { fixed } from '@/model/number-text';
+import { isOffScale, scaleValueAt, type Placement } from '@/model/placement';
+import type { ScaleFormat } from '@/model/scale';
+import type { CutCell } from '@/model/shoots-as';
+
+export const OUT_OF_RANGE = 'out of range';
+export const OFF_SCALE = 'off scale';
+
+export function listCaveats(configuration: Configuration, placement: Placement): string[] {
+  const air = todaysAir(configuration);
+  return [
+    placement.by === 'relative' ? 'Values are relative until a mark is entered' : '',
+    air ? `Corrected for air at ${describeAir(air, configuration.arrow.distanceUnit)}` : '',
+  ].filter(Boolean);
+}
+
+export const markText = ({ scaleValue }: MarkRow, format: ScaleFormat) =>
+  scaleValue === null ? OUT_OF_RANGE : format.value(scaleValue);
+
+export type CutView = 'distance' | 'mark';
+
+export const CUT_LEGEND: Record<CutView, string> = {
+  distance: 'The level distance to set. A dash: no level mark fits.',
+  mark: 'The mark to set. *: off scale. A dash: out of range.',
+};
+
+export function cutCellText(
+  cell: CutCell,
+  view: CutView,
+  placement: Placement,
+  format: ScaleFormat,
+) {
+  if (view === 'distance') return cell.shootsAs === null ? '–' : fixed(cell.shootsAs, 1);
+  if (cell.sightOffsetMm === null) return '–';
+  const scaleValue = scaleValueAt(placement, cell.sightOffsetMm / 1000);
+  return format.value(scaleValue) + (isOffScale(placement, scaleValue) ? '*' : '');
+}
