@@ -1,0 +1,7 @@
+import type { KeyValueStorage } from '@/state/storage';
+
+import { openMmkv } from './mmkv';
+
+export function createStorage(): KeyValueStorage {
+  return { ...openMmkv(), temporaryBecause: null, onChangeElsewhere: () => () => undefined };
+}

@@ -1,0 +1,105 @@
+import { computed, computedStruct, makeObservable } from 'mobx';
+
+import { fitStatus } from '@/model/accepted-fit';
+import { mayFit, mayUse, type Access } from '@/model/access';
+import { bowToday } from '@/model/bow';
+import { uncertaintyOf } from '@/model/confidence';
+import { enabledMarks, type Configuration } from '@/model/configuration';
+import { fitConfiguration } from '@/model/fitting';
+import { placeRows, solveRows, type MarkList } from '@/model/mark-list';
+import { placementOf } from '@/model/placement';
+import { listedDistances } from '@/model/range';
+import { success, type Result } from '@/model/result';
+import { scaleFormat, type Decimals } from '@/model/scale';
+import { createLevelDistances, cutChart } from '@/model/shoots-as';
+import { trajectoryTo } from '@/model/trajectory';
+import type { Distance } from '@/model/units';
+
+import { LOCKED } from './entitlements';
+
+/**
+ * Everything derived from one configuration. The inputs to the solver are compared by value,
+ * so that moving the anchor or renaming solves no row again.
+ */
+export class Calculator {
+  constructor(
+    private readonly source: () => Configuration,
+    private readonly decimals: () => Decimals,
+    private readonly access: Access,
+  ) {
+    makeObservable<this, 'unanchored'>(this, {
+      configuration: computed,
+      bow: computedStruct,
+      distances: computedStruct,
+      unanchored: computedStruct,
+      solved: computed,
+      placement: computed,
+      list: computed,
+      level: computed,
+      uncertainty: computed,
+      cutChart: computed,
+      fit: computed,
+      fitStatus: computed,
+      format: computed,
+    });
+  }
+
+  get configuration() {
+    return this.source();
+  }
+
+  get bow() {
+    return bowToday(this.configuration);
+  }
+
+  get distances() {
+    return listedDistances(this.configuration);
+  }
+
+  get solved() {
+    return solveRows(this.bow, this.distances);
+  }
+
+  get placement() {
+    return placementOf(this.configuration);
+  }
+
+  get list(): Result<MarkList> {
+    if (!this.placement.ok) return this.placement;
+    const placement = this.placement.value;
+    return success({ placement, rows: placeRows(this.solved, placement) });
+  }
+
+  get level() {
+    return createLevelDistances(this.bow);
+  }
+
+  get uncertainty() {
+    return uncertaintyOf(this.unanchored);
+  }
+
+  get cutChart() {
+    return cutChart(this.bow, this.distances);
+  }
+
+  get fitStatus() {
+    return fitStatus(this.configuration);
+  }
+
+  get format() {
+    return scaleFormat(this.configuration.sight, this.decimals());
+  }
+
+  get fit() {
+    const allowed = mayFit(this.access, enabledMarks(this.configuration).length);
+    return allowed ? fitConfiguration(this.configuration) : LOCKED;
+  }
+
+  trajectory(target: Distance) {
+    return mayUse(this.access, 'chart') ? trajectoryTo(this.configuration, target) : null;
+  }
+
+  private get unanchored(): Configuration {
+    return { ...this.configuration, anchor: null, name: '', updatedAt: '' };
+  }
+}

@@ -1,0 +1,30 @@
+import type { Printout } from '@/formats/print/sheet';
+
+export interface OutgoingFile {
+  name: string;
+  mimeType: 'application/json' | 'application/pdf' | 'text/csv';
+  content: string | Uint8Array;
+}
+
+export interface PickedFile {
+  bytes: number;
+  text(): Promise<string>;
+}
+
+export interface TiltSensor {
+  isAvailable(): Promise<boolean>;
+  /** Reports the slope in degrees until the returned function is called. */
+  watch(listener: (slopeDeg: number) => void): () => void;
+}
+
+/** What the phone or the browser does for the app. A call rejects when it fails, but not on a cancel. */
+export interface Device {
+  /** Through the share sheet, or as a download. */
+  share(file: OutgoingFile): Promise<void>;
+  pickFile(): Promise<PickedFile | null>;
+  print(printout: Printout): Promise<void>;
+  tilt: TiltSensor;
+  keepAwake(): () => void;
+  onForeground(listener: () => void): () => void;
+  usesDecimalComma: boolean;
+}
