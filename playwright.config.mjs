@@ -1,0 +1,28 @@
+import { defineConfig } from '@playwright/test';
+
+import { launchOptions } from './scripts/chromium.mjs';
+
+const PORT = 4173;
+
+export default defineConfig({
+  fullyParallel: true,
+  timeout: 180_000,
+  expect: { timeout: 15_000 },
+  reporter: 'list',
+  use: {
+    baseURL: `http://127.0.0.1:${PORT}`,
+    viewport: { width: 390, height: 844 },
+    actionTimeout: 15_000,
+    serviceWorkers: 'block',
+    launchOptions,
+  },
+  projects: [
+    { name: 'e2e', testDir: 'test/e2e' },
+    { name: 'timing', testDir: 'bench', fullyParallel: false, workers: 1 },
+  ],
+  webServer: {
+    command: `npx serve --single --no-clipboard --no-request-logging --listen tcp://127.0.0.1:${PORT} dist/web-demo`,
+    env: { NO_UPDATE_CHECK: '1' },
+    port: PORT,
+  },
+});

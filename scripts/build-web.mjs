@@ -1,0 +1,37 @@
+// The installable web app, in dist/web. With --demo it has the demo store, and goes in dist/web-demo.
+import { readFileSync, writeFileSync } from 'node:fs';
+import { generateSW } from 'workbox-build';
+
+import { run } from './run.mjs';
+
+const demo = process.argv.includes('--demo');
+const out = demo ? 'dist/web-demo' : 'dist/web';
+
+run('npx setup-skia-web public');
+// Metro's cache does not notice the demo setting changing.
+run(`npx expo export --platform web --clear --output-dir ${out}`, {
+  EXPO_PUBLIC_DEMO_STORE: demo ? '1' : '0',
+});
+
+// Added here, so that the development server never runs behind a service worker.
+const register =
+  "<script>addEventListener('load', () => navigator.serviceWorker?.register('/sw.js'))</script>";
+writeFileSync(
+  `${out}/index.html`,
+  readFileSync(`${out}/index.html`, 'utf8').replace('</body>', `${register}</body>`),
+);
+
+const { count, warnings } = await generateSW({
+  globDirectory: out,
+  globPatterns: ['**/*.{html,js,json,wasm,ttf,png,ico}'],
+  // Expo puts libraries' assets, such as the chart's font, under assets/node_modules.
+  globIgnores: [],
+  maximumFileSizeToCacheInBytes: 10_000_000,
+  navigateFallback: '/index.html',
+  clientsClaim: true,
+  inlineWorkboxRuntime: true,
+  sourcemap: false,
+  swDest: `${out}/sw.js`,
+});
+if (warnings.length > 0) throw new Error(warnings.join('\n'));
+console.log(`${out}: ${count} files are kept for offline use.`);

@@ -1,0 +1,1 @@
+export { ArrowScreen as default } from '@/screens/arrow/ArrowScreen';

@@ -1,0 +1,1 @@
+export { ImportMarksScreen as default } from '@/screens/import-marks/ImportMarksScreen';

@@ -1,0 +1,1 @@
+export { ConfigurationsScreen as default } from '@/screens/configurations/ConfigurationsScreen';

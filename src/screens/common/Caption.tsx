@@ -1,0 +1,11 @@
+import { Text } from '@/ui/Text';
+import { space } from '@/ui/theme';
+
+/** Small print that lines up with the text inside a group. */
+export function Caption({ children }: { children: string }) {
+  return (
+    <Text variant="caption" tone="secondary" style={{ paddingHorizontal: space.l }}>
+      {children}
+    </Text>
+  );
+}

@@ -1,0 +1,82 @@
+import { observer } from 'mobx-react-lite';
+import { useState } from 'react';
+
+import { ROUNDS } from '@/model/catalogues/rounds';
+import { MAX_ROWS } from '@/model/limits';
+import { listedDistances, listingName, OWN_DISTANCES } from '@/model/range';
+import { formatDistance } from '@/model/units';
+import { Button } from '@/ui/Button';
+import { Dialog } from '@/ui/Dialog';
+import { Row } from '@/ui/Row';
+import { Section } from '@/ui/Section';
+
+import type { CalculatorProps } from './configuration-screen';
+import { DistanceList } from './DistanceList';
+import { useEdit } from './use-edit';
+
+const LISTINGS = [null, OWN_DISTANCES, ...ROUNDS.map(({ id }) => id)];
+
+/** Which distances are listed: the range, a named round, or the archer's own. */
+export const ListingPicker = observer(function ListingPicker({ calculator }: CalculatorProps) {
+  const { configuration } = calculator;
+  const edit = useEdit(calculator);
+  const [shown, setShown] = useState<'rounds' | 'own' | null>(null);
+  const close = () => setShown(null);
+
+  function span(round: string | null) {
+    const distances = listedDistances({ ...configuration, round });
+    const [first] = distances;
+    return first
+      ? `${formatDistance(first)} to ${formatDistance(distances[distances.length - 1]!)}`
+      : 'Any distances, in any units';
+  }
+
+  function choose(round: string | null) {
+    const saved = edit((current) => ({ ...current, round }));
+    setShown(saved && round === OWN_DISTANCES ? 'own' : null);
+  }
+
+  return (
+    <>
+      <Section rows>
+        <Row
+          icon="list"
+          title={listingName(configuration)}
+          label={`Distances: ${listingName(configuration)}`}
+          onPress={() => setShown('rounds')}
+        />
+      </Section>
+      {shown && (
+        <Dialog
+          title={shown === 'own' ? 'My own distances' : 'Distances to list'}
+          onClose={close}
+          actions={shown === 'own' && <Button title="Done" kind="primary" onPress={close} />}
+        >
+          {shown === 'own' ? (
+            <DistanceList
+              label="Distance"
+              distances={configuration.ownDistances}
+              unit={configuration.arrow.distanceUnit}
+              max={MAX_ROWS}
+              onChange={(change) =>
+                edit((current) => ({ ...current, ownDistances: change(current.ownDistances) }))
+              }
+            />
+          ) : (
+            <Section rows>
+              {LISTINGS.map((round) => (
+                <Row
+                  key={round}
+                  title={listingName({ ...configuration, round })}
+                  detail={span(round)}
+                  endIcon={round === configuration.round ? 'check' : null}
+                  onPress={() => choose(round)}
+                />
+              ))}
+            </Section>
+          )}
+        </Dialog>
+      )}
+    </>
+  );
+});

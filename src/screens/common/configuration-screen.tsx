@@ -1,0 +1,29 @@
+import { useLocalSearchParams } from 'expo-router';
+import { observer } from 'mobx-react-lite';
+import type { FunctionComponent } from 'react';
+
+import { mayUse, type Feature } from '@/model/access';
+import type { Calculator } from '@/state/calculator';
+
+import { Premium } from '../premium/PremiumScreen';
+import { NotFoundScreen } from './NotFoundScreen';
+import { useStores } from './stores';
+
+export interface CalculatorProps {
+  calculator: Calculator;
+}
+
+/** Finds the route's configuration. A locked feature shows Premium instead, however it was reached. */
+export function configurationScreen(
+  Content: FunctionComponent<CalculatorProps>,
+  feature?: Feature,
+) {
+  return observer(function ConfigurationScreen() {
+    const { id } = useLocalSearchParams<{ id: string }>();
+    const { library, entitlements, calculatorFor } = useStores();
+    const configuration = library.get(id);
+    if (!configuration) return <NotFoundScreen />;
+    if (feature && !mayUse(entitlements, feature)) return <Premium wanted={feature} />;
+    return <Content key={id} calculator={calculatorFor(configuration)} />;
+  });
+}

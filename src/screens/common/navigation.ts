@@ -1,0 +1,45 @@
+import { router, useLocalSearchParams } from 'expo-router';
+
+import type { Feature } from '@/model/access';
+import type { Result } from '@/model/result';
+import type { Messages } from '@/state/messages';
+
+export type Part =
+  | 'sight'
+  | 'arrow'
+  | 'marks'
+  | 'fit'
+  | 'import-marks'
+  | 'list'
+  | 'shoot'
+  | 'cuts'
+  | 'pins'
+  | 'reach'
+  | 'air'
+  | 'chart'
+  | 'tape'
+  | 'card';
+
+export const pathOf = (id: string, part?: Part) => `/configuration/${id}${part ? `/${part}` : ''}`;
+
+export const open = (id: string, part?: Part) => router.navigate(pathOf(id, part));
+
+export const openPremium = (feature: Feature) => router.navigate(`/premium?feature=${feature}`);
+
+/** Opens Premium when an action was locked, and shows any other failure. */
+export function succeeded<Value>(
+  result: Result<Value>,
+  messages: Messages,
+  feature: Feature,
+): result is { ok: true; value: Value } {
+  if (!result.ok && result.reason === 'locked') openPremium(feature);
+  else messages.report(result);
+  return result.ok;
+}
+
+/** After a reload or a deep link there is no history, so Back goes up a level instead. */
+export function useGoBack(parent?: string): () => void {
+  const { id } = useLocalSearchParams<{ id?: string }>();
+  return () =>
+    router.canGoBack() ? router.back() : router.replace(parent ?? (id ? pathOf(id) : '/'));
+}

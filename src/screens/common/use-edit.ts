@@ -1,0 +1,11 @@
+import type { Configuration } from '@/model/configuration';
+import type { Calculator } from '@/state/calculator';
+
+import { useStores } from './stores';
+
+/** A change to the configuration whose failure is shown at the foot of the screen. */
+export function useEdit(calculator: Calculator) {
+  const { library, messages } = useStores();
+  return (change: (current: Configuration) => Configuration, undoable?: string): boolean =>
+    messages.report(library.update(calculator.configuration.id, change, undoable));
+}

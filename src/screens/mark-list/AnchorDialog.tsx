@@ -1,0 +1,54 @@
+import { useState } from 'react';
+
+import { withAnchor } from '@/model/edits';
+import type { MarkRow } from '@/model/mark-list';
+import { decimalPlaces, shownClicks } from '@/model/scale';
+import { formatDistance } from '@/model/units';
+import { Text } from '@/ui/Text';
+
+import type { CalculatorProps } from '../common/configuration-screen';
+import { FormDialog } from '../forms/FormDialog';
+import { ReadingInput } from '../forms/inputs';
+import { ReadingField } from '../forms/reading-field';
+import { useSave } from '../forms/saving';
+
+export function AnchorDialog({
+  calculator,
+  row,
+  onClose,
+}: CalculatorProps & { row: MarkRow; onClose(): void }) {
+  const [reading] = useState(() => {
+    const { sight } = calculator.configuration;
+    const exact = row.scaleValue ?? 0;
+    const shown = shownClicks(sight) ? exact : Number(exact.toFixed(decimalPlaces(sight, 'auto')));
+    return new ReadingField(
+      () => sight,
+      () => shown,
+    );
+  });
+  const save = useSave(calculator, reading);
+  const at = formatDistance(row);
+  const { distance, unit } = row;
+  return (
+    <FormDialog
+      title={`Anchor at ${at}`}
+      submitTitle="Set anchor"
+      onClose={onClose}
+      onSubmit={() =>
+        save(
+          (current) => withAnchor(current, { distance, unit, scaleValue: reading.value! }),
+          `Anchored at ${at}.`,
+        )
+      }
+    >
+      {(submit) => (
+        <>
+          <Text tone="secondary">
+            Enter the setting that hits the middle today. Every mark moves by the same amount.
+          </Text>
+          <ReadingInput label="Sight reading" field={reading} autoFocus onSubmitEditing={submit} />
+        </>
+      )}
+    </FormDialog>
+  );
+}

@@ -1,0 +1,96 @@
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { OFF_SCALE, OUT_OF_RANGE } from '@/formats/list-words';
+import { Icon } from '@/ui/Icon';
+import { Text } from '@/ui/Text';
+import { space, useColors } from '@/ui/theme';
+import { Touchable } from '@/ui/Touchable';
+
+/** Plain values only, so that a row whose text has not changed is not drawn again. */
+export interface MarkLineProps {
+  index: number;
+  distance: string;
+  /** Null when out of range. */
+  mark: string | null;
+  spokenMark: string;
+  notes: string;
+  bar: string;
+  wideBar: boolean;
+  isAnchor: boolean;
+  offScale: boolean;
+  onPress(index: number): void;
+}
+
+export const MarkLine = memo(function MarkLine(props: MarkLineProps) {
+  const { index, distance, mark, spokenMark, notes, bar, wideBar, isAnchor, offScale, onPress } =
+    props;
+  const colors = useColors();
+  const label = [
+    `${distance}: ${spokenMark}`,
+    offScale && OFF_SCALE,
+    notes,
+    bar && `${wideBar ? 'unsure, ' : ''}${bar}`,
+  ]
+    .filter(Boolean)
+    .join(', ');
+  const content = (
+    <>
+      <View style={styles.line}>
+        <View style={styles.pair}>
+          <Text variant="figure">{distance}</Text>
+          {isAnchor && <Icon name="anchor" size={18} />}
+        </View>
+        <View style={[styles.pair, styles.end]}>
+          {offScale && (
+            <Text variant="label" tone="danger">
+              {OFF_SCALE}
+            </Text>
+          )}
+          <Text
+            variant={mark === null ? 'body' : 'mark'}
+            tone={mark === null ? 'secondary' : offScale ? 'danger' : 'text'}
+          >
+            {mark ?? OUT_OF_RANGE}
+          </Text>
+        </View>
+      </View>
+      {Boolean(notes || bar) && (
+        <View style={styles.line}>
+          <Text variant="caption" tone="secondary">
+            {notes}
+          </Text>
+          <View style={[styles.pair, styles.end]}>
+            {wideBar && <Icon name="caution" tone="caution" size={15} />}
+            <Text variant={wideBar ? 'label' : 'caption'} tone={wideBar ? 'caution' : 'secondary'}>
+              {bar}
+            </Text>
+          </View>
+        </View>
+      )}
+    </>
+  );
+  const style = [styles.row, isAnchor && { backgroundColor: colors.tintSoft }];
+  return mark === null ? (
+    <View accessible style={style}>
+      {content}
+    </View>
+  ) : (
+    <Touchable aria-label={label} onPress={() => onPress(index)} style={style}>
+      {content}
+    </Touchable>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: { justifyContent: 'center', minHeight: 52, paddingHorizontal: space.l, paddingVertical: 6 },
+  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.m },
+  pair: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: 6,
+    maxWidth: '100%',
+  },
+  end: { flexGrow: 1, justifyContent: 'flex-end' },
+});

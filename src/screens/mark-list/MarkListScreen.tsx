@@ -1,0 +1,43 @@
+import { observer } from 'mobx-react-lite';
+
+import { Button, IconButton } from '@/ui/Button';
+
+import { configurationScreen, type CalculatorProps } from '../common/configuration-screen';
+import { open } from '../common/navigation';
+import { Page } from '../common/Page';
+import { useStores } from '../common/stores';
+import { useEdit } from '../common/use-edit';
+import { MarkTable } from './MarkTable';
+
+const MarkList = observer(function MarkList({ calculator }: CalculatorProps) {
+  const { transfers, messages } = useStores();
+  const edit = useEdit(calculator);
+  const { id, name, anchor } = calculator.configuration;
+  const tools = (
+    <>
+      <IconButton
+        icon="share"
+        label="Export as CSV"
+        onPress={async () => messages.report(await transfers.exportCsv(calculator))}
+      />
+      <IconButton icon="print" label="Print a pocket card" onPress={() => open(id, 'card')} />
+    </>
+  );
+  const actions = (
+    <>
+      <Button
+        title="Reset Anchor"
+        disabled={!anchor}
+        onPress={() => edit((current) => ({ ...current, anchor: null }), 'Anchor reset.')}
+      />
+      <Button title="Shoot" icon="shoot" kind="primary" onPress={() => open(id, 'shoot')} />
+    </>
+  );
+  return (
+    <Page title="Mark List" subtitle={name} tools={tools} actions={actions}>
+      <MarkTable calculator={calculator} />
+    </Page>
+  );
+});
+
+export const MarkListScreen = configurationScreen(MarkList);

@@ -1,0 +1,62 @@
+import { useState } from 'react';
+
+import type { ShotInMark } from '@/model/configuration';
+import { dayOf, parseDay } from '@/model/dates';
+import { withMarkChanged, withoutMark } from '@/model/edits';
+import { formatDistance } from '@/model/units';
+import { Button } from '@/ui/Button';
+
+import type { CalculatorProps } from '../common/configuration-screen';
+import { useEdit } from '../common/use-edit';
+import { Field, formOf } from '../forms/form';
+import { FormDialog } from '../forms/FormDialog';
+import { TextFieldInput } from '../forms/inputs';
+import { useSave } from '../forms/saving';
+import { markForm, readingOf } from './mark-form';
+import { MarkInputs } from './MarkInputs';
+
+export function MarkDialog({
+  calculator,
+  mark,
+  onClose,
+}: CalculatorProps & { mark: ShotInMark; onClose(): void }) {
+  const [form] = useState(() => {
+    const stored = () => calculator.configuration.marks.find(({ id }) => id === mark.id) ?? mark;
+    const day = new Field(
+      () => dayOf(stored().enteredAt),
+      (text) => (parseDay(text) ? null : 'Enter the year, month and day, such as 2027-01-31.'),
+    );
+    return formOf({ mark: markForm(calculator, stored), day });
+  });
+  const save = useSave(calculator, form);
+  const edit = useEdit(calculator);
+
+  function submit() {
+    const redated = form.day.dirty && { enteredAt: parseDay(form.day.value)! };
+    return save((current) =>
+      withMarkChanged(current, mark.id, { ...readingOf(form.mark), ...redated }),
+    );
+  }
+
+  function remove() {
+    onClose();
+    edit((current) => withoutMark(current, mark.id), `Deleted the ${formatDistance(mark)} mark.`);
+  }
+
+  return (
+    <FormDialog title="Edit mark" submitTitle="Save" onSubmit={submit} onClose={onClose}>
+      {(onSubmit) => (
+        <>
+          <MarkInputs form={form.mark} onSubmit={onSubmit} />
+          <TextFieldInput
+            label="Date shot"
+            field={form.day}
+            keyboardType="numbers-and-punctuation"
+            onSubmitEditing={onSubmit}
+          />
+          <Button title="Delete mark" icon="delete" kind="danger" onPress={remove} />
+        </>
+      )}
+    </FormDialog>
+  );
+}

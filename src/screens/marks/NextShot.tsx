@@ -1,0 +1,64 @@
+import { useMemo, useState } from 'react';
+
+import { nextDistance, roomOf, type Uncertainty } from '@/model/confidence';
+import type { Configuration } from '@/model/configuration';
+import { formatDistance } from '@/model/units';
+import { Row } from '@/ui/Row';
+import { Section } from '@/ui/Section';
+
+import type { CalculatorProps } from '../common/configuration-screen';
+import { DistanceField } from '../forms/fields';
+import { FormDialog } from '../forms/FormDialog';
+import { DistanceInput } from '../forms/inputs';
+import { useSave } from '../forms/saving';
+
+function RoomDialog({ calculator, onClose }: CalculatorProps & { onClose(): void }) {
+  const [room] = useState(
+    () =>
+      new DistanceField(
+        () => roomOf(calculator.configuration),
+        calculator.configuration.arrow.distanceUnit,
+      ),
+  );
+  const save = useSave(calculator, room);
+  return (
+    <FormDialog
+      title="Room to shoot"
+      submitTitle="Save"
+      onClose={onClose}
+      onSubmit={() => save((current) => ({ ...current, room: room.value }))}
+    >
+      {(submit) => (
+        <DistanceInput
+          label="Farthest you can shoot"
+          field={room}
+          autoFocus
+          onSubmitEditing={submit}
+        />
+      )}
+    </FormDialog>
+  );
+}
+
+export function NextShot({
+  calculator,
+  fitted,
+  uncertainty,
+}: CalculatorProps & { fitted: Configuration; uncertainty: Uncertainty }) {
+  const [editing, setEditing] = useState(false);
+  const next = useMemo(() => nextDistance(fitted, uncertainty), [fitted, uncertainty]);
+  return (
+    <>
+      <Section rows>
+        <Row
+          icon="shoot"
+          title={next ? `Shoot this next: ${formatDistance(next)}` : 'No distance to suggest'}
+          detail={`The mark that would tighten the list most, with room for ${formatDistance(roomOf(fitted))}.`}
+          endIcon="edit"
+          onPress={() => setEditing(true)}
+        />
+      </Section>
+      {editing && <RoomDialog calculator={calculator} onClose={() => setEditing(false)} />}
+    </>
+  );
+}

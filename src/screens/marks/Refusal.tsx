@@ -1,0 +1,42 @@
+import type { SuspectMark } from '@/model/fitting';
+import { withMarkChanged } from '@/model/edits';
+import { formatDistance } from '@/model/units';
+import { Button } from '@/ui/Button';
+import { Notice } from '@/ui/Notice';
+
+import type { CalculatorProps } from '../common/configuration-screen';
+import { open } from '../common/navigation';
+import { useEdit } from '../common/use-edit';
+
+export function LeaveOutButton({
+  calculator,
+  suspect: { mark },
+}: CalculatorProps & { suspect: SuspectMark }) {
+  const edit = useEdit(calculator);
+  const leaveOut = () =>
+    edit(
+      (current) => withMarkChanged(current, mark.id, { enabled: false }),
+      `Switched off the ${formatDistance(mark)} mark.`,
+    );
+  return <Button title="Leave it out" kind="primary" onPress={leaveOut} />;
+}
+
+interface Props extends CalculatorProps {
+  refusal: { reason: string; message: string; suspect?: SuspectMark | null };
+}
+
+/** Why the marks cannot be fitted, with the way out where there is one. */
+export function Refusal({ calculator, refusal: { reason, message, suspect } }: Props) {
+  const toSight = reason === 'wrong-way' && (
+    <Button
+      title="Edit the sight"
+      kind="primary"
+      onPress={() => open(calculator.configuration.id, 'sight')}
+    />
+  );
+  return (
+    <Notice kind="error" text={message}>
+      {suspect ? <LeaveOutButton calculator={calculator} suspect={suspect} /> : toSight}
+    </Notice>
+  );
+}

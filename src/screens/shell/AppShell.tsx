@@ -1,0 +1,37 @@
+import { Stack } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import { observer } from 'mobx-react-lite';
+import { useEffect, useState } from 'react';
+
+import type { Stores } from '@/state/stores';
+import { ThemeProvider, useColors, useIsDark } from '@/ui/theme';
+
+import { StoresContext } from '../common/stores';
+
+function Navigator() {
+  const colors = useColors();
+  return (
+    <>
+      <StatusBar style={useIsDark() ? 'light' : 'dark'} />
+      <Stack
+        screenOptions={{
+          headerShown: false,
+          title: 'Sight Marks',
+          contentStyle: { backgroundColor: colors.ground },
+        }}
+      />
+    </>
+  );
+}
+
+export const AppShell = observer(function AppShell({ openStores }: { openStores(): Stores }) {
+  const [stores] = useState(openStores);
+  useEffect(() => stores.start(), [stores]);
+  return (
+    <StoresContext value={stores}>
+      <ThemeProvider theme={stores.settings.values.theme}>
+        <Navigator />
+      </ThemeProvider>
+    </StoresContext>
+  );
+});

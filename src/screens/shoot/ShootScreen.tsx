@@ -1,0 +1,121 @@
+import { useFocusEffect } from 'expo-router';
+import { observer } from 'mobx-react-lite';
+import { useCallback, useState } from 'react';
+import { ScrollView } from 'react-native';
+
+import { limits, storable } from '@/model/limits';
+import { DISTANCE_UNITS, formatDistance, sameDistance } from '@/model/units';
+import { Button, IconButton } from '@/ui/Button';
+import { titledAsIs } from '@/ui/Choice';
+import { Scroll } from '@/ui/Screen';
+import { Section } from '@/ui/Section';
+import { space } from '@/ui/theme';
+
+import { configurationScreen, type CalculatorProps } from '../common/configuration-screen';
+import { ListNotices } from '../common/ListNotices';
+import { open } from '../common/navigation';
+import { Page } from '../common/Page';
+import { useStores } from '../common/stores';
+import { DistanceField, NumberField } from '../forms/fields';
+import { FieldChoice, NumberInput, SignButton } from '../forms/inputs';
+import { ShotReadout } from './ShotReadout';
+import { TiltButton } from './TiltButton';
+
+const FIRST_DISTANCE = 30;
+/** A longer list is quicker to step through than to scroll. */
+const MOST_SHORTCUTS = 30;
+
+function Steppers({ field, what }: { field: NumberField; what: string }) {
+  function step(by: number) {
+    const { min, max } = field.limit;
+    field.setNumber(Math.min(max, Math.max(min, (field.value ?? 0) + by)));
+  }
+  return (
+    <>
+      <IconButton
+        prominent
+        icon="subtract"
+        label={`Decrease the ${what}`}
+        onPress={() => step(-1)}
+      />
+      <IconButton prominent icon="add" label={`Increase the ${what}`} onPress={() => step(1)} />
+    </>
+  );
+}
+
+const Shoot = observer(function Shoot({ calculator }: CalculatorProps) {
+  const { device } = useStores();
+  const { id, name, arrow } = calculator.configuration;
+  const [{ target, slope, setSlope }] = useState(() => {
+    const unit = arrow.distanceUnit;
+    const fields = {
+      target: new DistanceField(() => ({ distance: FIRST_DISTANCE, unit }), unit),
+      slope: new NumberField(limits.slopeDeg, () => 0),
+    };
+    // No button submits this form, so its errors show at once.
+    fields.target.reveal(false);
+    fields.slope.reveal(false);
+    return { ...fields, setSlope: (slopeDeg: number) => fields.slope.setNumber(slopeDeg) };
+  });
+  useFocusEffect(useCallback(() => device.keepAwake(), [device]));
+  const shortcuts = calculator.distances.length <= MOST_SHORTCUTS ? calculator.distances : [];
+  const chosen = target.value;
+
+  return (
+    <Page
+      title="Shoot"
+      subtitle={name}
+      parent="/"
+      tools={<IconButton icon="list" label="Mark List" onPress={() => open(id, 'list')} />}
+    >
+      <Scroll fills>
+        <ListNotices calculator={calculator} />
+        <ShotReadout calculator={calculator} target={chosen} slopeDeg={slope.value} />
+        <Section>
+          <ScrollView
+            horizontal
+            showsHorizontalScrollIndicator={false}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={{ gap: space.s, alignItems: 'center' }}
+          >
+            <FieldChoice
+              bare
+              label="Unit of Distance"
+              options={titledAsIs(DISTANCE_UNITS)}
+              field={target.unit}
+            />
+            {shortcuts.map((at) => (
+              <Button
+                key={formatDistance(at, 9)}
+                title={formatDistance(at)}
+                kind={chosen && sameDistance(at, chosen) ? 'primary' : 'secondary'}
+                compact
+                onPress={() => target.set(storable(at))}
+              />
+            ))}
+          </ScrollView>
+          <NumberInput
+            label="Distance"
+            unit={target.unit.value}
+            field={target.number}
+            after={<Steppers field={target.number} what="distance" />}
+          />
+          <NumberInput
+            label="Slope, minus for downhill"
+            unit="°"
+            field={slope}
+            after={
+              <>
+                <SignButton label="the slope" text={slope.text} />
+                <Steppers field={slope} what="slope" />
+              </>
+            }
+          />
+          <TiltButton onSlope={setSlope} />
+        </Section>
+      </Scroll>
+    </Page>
+  );
+});
+
+export const ShootScreen = configurationScreen(Shoot);

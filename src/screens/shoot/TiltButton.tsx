@@ -1,0 +1,46 @@
+import { useIsFocused } from 'expo-router';
+import { useEffect, useState } from 'react';
+
+import { Button } from '@/ui/Button';
+
+import { useStores } from '../common/stores';
+
+const FIRST_READING_MS = 3000;
+
+/** Follows the phone's tilt until it is tapped again. Absent where there is no sensor. */
+export function TiltButton({ onSlope }: { onSlope(slopeDeg: number): void }) {
+  const { device, messages } = useStores();
+  const [available, setAvailable] = useState(false);
+  const [reading, setReading] = useState(false);
+  const active = useIsFocused() && reading;
+
+  useEffect(() => {
+    device.tilt.isAvailable().then(setAvailable, () => setAvailable(false));
+  }, [device]);
+
+  useEffect(() => {
+    if (!active) return;
+    const silence = setTimeout(() => {
+      setReading(false);
+      messages.say('The tilt sensor did not answer. Type the slope instead.');
+    }, FIRST_READING_MS);
+    const stop = device.tilt.watch((slopeDeg) => {
+      clearTimeout(silence);
+      onSlope(Math.round(slopeDeg));
+    });
+    return () => {
+      clearTimeout(silence);
+      stop();
+    };
+  }, [active, device, messages, onSlope]);
+
+  if (!available) return null;
+  return (
+    <Button
+      title={reading ? 'Aim the long edge, tap to hold' : 'Read the slope from tilt'}
+      icon="slope"
+      kind={reading ? 'primary' : 'secondary'}
+      onPress={() => setReading(!reading)}
+    />
+  );
+}

@@ -1,0 +1,101 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Icon, type IconName } from './Icon';
+import { Text, type Tone } from './Text';
+import { useTextScale } from './text-scale';
+import { space } from './theme';
+import { Touchable } from './Touchable';
+
+interface Props {
+  title: string;
+  detail?: string;
+  /** A figure at the end of the row. */
+  value?: string;
+  icon?: IconName;
+  tone?: Tone;
+  onPress?(): void;
+  /** Replaces the chevron of a row that can be pressed. */
+  endIcon?: IconName | null;
+  /** For a screen reader, where the visible text is not enough. */
+  label?: string;
+  /** Controls of their own, beside the row. */
+  children?: ReactNode;
+}
+
+export function Row({
+  title,
+  detail,
+  value,
+  icon,
+  tone,
+  onPress,
+  endIcon,
+  label,
+  children,
+}: Props) {
+  const textScale = useTextScale();
+  const end = endIcon === undefined ? onPress && !children && 'forward' : endIcon;
+  const content = (
+    <>
+      {icon && <Icon name={icon} tone={tone} />}
+      <View style={styles.words}>
+        <View style={[styles.titles, { flexBasis: 80 * textScale }]}>
+          <Text variant={detail ? 'strong' : 'body'} tone={tone}>
+            {title}
+          </Text>
+          {detail && (
+            <Text variant="detail" tone="secondary">
+              {detail}
+            </Text>
+          )}
+        </View>
+        {value && <Text variant="figure">{value}</Text>}
+      </View>
+      {end && <Icon name={end} tone={end === 'check' ? 'tint' : 'secondary'} size={20} />}
+    </>
+  );
+  const main = [styles.main, { flexBasis: 120 * textScale }];
+  return (
+    <View style={styles.row}>
+      {onPress ? (
+        <Touchable onPress={onPress} aria-label={label} style={main}>
+          {content}
+        </Touchable>
+      ) : (
+        <View style={main}>{content}</View>
+      )}
+      {children && <View style={styles.controls}>{children}</View>}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'flex-end' },
+  main: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.m,
+    minHeight: 52,
+    paddingHorizontal: space.l,
+    paddingVertical: 10,
+  },
+  words: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: space.m,
+  },
+  titles: { flexGrow: 1, flexShrink: 1, gap: 2 },
+  controls: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs,
+    maxWidth: '100%',
+    paddingRight: space.m,
+    paddingVertical: space.xs,
+  },
+});
