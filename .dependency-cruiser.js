@@ -1,4 +1,4 @@
-/** Each layer, and the layers that it may import. See docs/architecture.md. */
+/** Each layer, and the layers that it may import.  */
 const LAYERS = {
   engine: [],
   model: ['engine'],

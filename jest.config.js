@@ -41,7 +41,7 @@ module.exports = {
       transformIgnorePatterns: preset.transformIgnorePatterns.map((pattern) =>
         pattern.replace('(?!(', `(?!(${ES_MODULES}|`),
       ),
-      setupFiles: ['<rootDir>/test/support/seed.ts', '<rootDir>/test/support/native-mocks.tsx'],
+      setupFiles: ['<rootDir>/test/support/seed.ts', '<rootDir>/test/support/native-mocks.ts'],
     },
   ],
 };

@@ -171,8 +171,9 @@ export function fromRecord(record: unknown, stamps: Stamps): Result<Configuratio
             scaleValue: anchorValue,
             air: fields.anchorAir,
           },
-    marks: fields.marks.map((mark) => ({
-      id: (idsAreUnique ? mark.id : undefined) ?? stamps.newId(),
+    marks: fields.marks.map((mark, index) => ({
+      // By position, so that reading the same record twice gives the same ids.
+      id: idsAreUnique && mark.id ? mark.id : `mark-${index + 1}`,
       ...at(mark.distance, mark.unit),
       scaleValue: mark.scaleValue,
       enabled: mark.enabled,

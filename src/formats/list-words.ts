@@ -25,7 +25,7 @@ export const markText = ({ scaleValue }: MarkRow, format: ScaleFormat) =>
 export type CutView = 'distance' | 'mark';
 
 export const CUT_LEGEND: Record<CutView, string> = {
-  distance: 'The level distance to set. A dash: no level mark fits.',
+  distance: 'Set the sight for the distance shown. A dash: no level mark fits.',
   mark: 'The mark to set. *: off scale. A dash: out of range.',
 };
 

@@ -73,8 +73,7 @@ export function scaleFormat(sight: Sight, decimals: Decimals): ScaleFormat {
   return {
     value: written('t', 'c'),
     spoken: written(' turns', ' clicks'),
-    difference: (units) =>
-      `${trimmed(units * clicksPerTurn, 0)} clicks`.replace(/^(-?1) clicks/, '$1 click'),
+    difference: (units) => `${fixed(units * clicksPerTurn, 1)} clicks`,
   };
 }
 

@@ -4,7 +4,10 @@ import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { useAnnouncement } from './announce';
 import { Icon } from './Icon';
 import { Text, typeStyles } from './Text';
+import { useTextScale } from './text-scale';
 import { radius, space, TOUCH_TARGET, useColors } from './theme';
+
+const MIN_BOX_WIDTH = 72;
 
 export interface InputProps extends Omit<TextInputProps, 'style'> {
   label: string;
@@ -15,7 +18,7 @@ export interface InputProps extends Omit<TextInputProps, 'style'> {
   hint?: string;
   error?: string | null;
   /** Controls beside the field. */
-  before?: ReactNode;
+
   after?: ReactNode;
   ref?: Ref<TextInput>;
 }
@@ -26,19 +29,20 @@ export function Input({
   hidesUnit,
   hint,
   error,
-  before,
+
   after,
   onFocus,
   onBlur,
   ...props
 }: InputProps) {
   const colors = useColors();
+  const flexBasis = MIN_BOX_WIDTH * useTextScale();
   const noteId = useId();
   const [focused, setFocused] = useState(false);
   useAnnouncement(error);
   const described = {
     'aria-invalid': Boolean(error),
-    'aria-describedby': error || hint ? noteId : undefined,
+    'aria-describedby': error ? `${noteId}-error` : hint && `${noteId}-hint`,
   };
   const edge = error ? colors.danger : focused ? colors.tint : colors.outline;
   return (
@@ -46,12 +50,20 @@ export function Input({
       <Text variant="label" aria-hidden>
         {label}
       </Text>
+      {/* Above the field, where neither the keyboard nor the buttons can hide it. */}
+      {error && (
+        <View style={styles.error}>
+          <Icon name="error" tone="danger" size={18} />
+          <Text id={`${noteId}-error`} role="alert" variant="detail" tone="danger">
+            {error}
+          </Text>
+        </View>
+      )}
       <View style={styles.controls}>
-        {before}
         <View
           style={[
             styles.box,
-            { borderColor: edge, backgroundColor: colors.surface },
+            { flexBasis, borderColor: edge, backgroundColor: colors.surface },
             (focused || error) && styles.emphasised,
           ]}
         >
@@ -70,7 +82,7 @@ export function Input({
               onBlur?.(event);
             }}
             style={[
-              props.inputMode === 'decimal' ? typeStyles.figure : typeStyles.body,
+              props.inputMode ? typeStyles.figure : typeStyles.body,
               styles.input,
               props.multiline && styles.multiline,
               { color: colors.text },
@@ -84,19 +96,10 @@ export function Input({
         </View>
         {after}
       </View>
-      {error ? (
-        <View style={styles.error}>
-          <Icon name="error" tone="danger" size={18} />
-          <Text id={noteId} role="alert" variant="detail" tone="danger">
-            {error}
-          </Text>
-        </View>
-      ) : (
-        hint && (
-          <Text id={noteId} variant="caption" tone="secondary">
-            {hint}
-          </Text>
-        )
+      {hint && (
+        <Text id={`${noteId}-hint`} variant="caption" tone="secondary">
+          {hint}
+        </Text>
       )}
     </View>
   );
@@ -109,7 +112,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     flexGrow: 1,
-    flexBasis: 72,
+    flexShrink: 1,
     padding: 1,
     borderWidth: 1,
     borderRadius: radius.control,

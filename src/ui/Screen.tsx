@@ -64,7 +64,7 @@ export function Screen({
                 </Text>
               )}
             </View>
-            {tools}
+            {tools ?? <View style={styles.margin} />}
           </View>
         </View>
         <View
@@ -162,6 +162,7 @@ const styles = StyleSheet.create({
   beside: { flexDirection: 'row' },
   rule: { borderBottomWidth: StyleSheet.hairlineWidth },
   header: { flexDirection: 'row', alignItems: 'center', minHeight: 56, padding: space.xs },
+  margin: { width: space.m },
   headerAtRoot: { paddingLeft: space.l },
   content: { padding: space.l },
   spaced: { gap: 20 },

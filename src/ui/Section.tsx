@@ -78,10 +78,6 @@ export function Columns({ minWidth = 120, children }: { minWidth?: number; child
   );
 }
 
-export function Stack({ children }: { children: ReactNode }) {
-  return <View style={styles.stack}>{children}</View>;
-}
-
 const styles = StyleSheet.create({
   section: { gap: 6 },
   inset: { paddingHorizontal: space.l },
@@ -91,7 +87,6 @@ const styles = StyleSheet.create({
   item: { overflow: 'hidden' },
   first: { borderTopLeftRadius: radius.group, borderTopRightRadius: radius.group },
   last: { borderBottomLeftRadius: radius.group, borderBottomRightRadius: radius.group },
-  columns: { flexDirection: 'row', flexWrap: 'wrap', gap: space.m },
+  columns: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-end', gap: space.m },
   column: { flexGrow: 1, flexShrink: 1 },
-  stack: { gap: space.l },
 });

@@ -1,6 +1,8 @@
 /** Marks without column names: "18m: 4.2", "20,2.15", "40: 0.000  60: 0.451". */
 import Papa from 'papaparse';
 
+import type { DistanceUnit } from '@/model/units';
+
 import {
   CLICKS_PATTERN,
   problem,
@@ -101,7 +103,11 @@ function whyUnreadable(text: string): string {
 }
 
 /** Titles belong above the marks. Below them, only comments and unit headings are passed over. */
-export function readLooseLine(line: string, aboveTheMarks: boolean): Finding {
+export function readLooseLine(
+  line: string,
+  aboveTheMarks: boolean,
+  columnUnit: DistanceUnit | null = null,
+): Finding {
   if (line.startsWith('#') || !/[\p{L}\d]/u.test(line)) return { kind: 'heading', unit: null };
   if (line.length > MAX_LINE_LENGTH)
     return problem(`it is longer than ${MAX_LINE_LENGTH} characters`);
@@ -114,7 +120,10 @@ export function readLooseLine(line: string, aboveTheMarks: boolean): Finding {
     .trim();
   const found = marksIn(text);
   if (found?.kind === 'marks')
-    return { ...found, marks: found.marks.map((mark) => ({ ...mark, date })) };
+    return {
+      ...found,
+      marks: found.marks.map((mark) => ({ ...mark, unit: mark.unit ?? columnUnit, date })),
+    };
   if (found) return found;
 
   const unit = headingUnit(text);

@@ -90,11 +90,12 @@ function readRows(first: Header, lines: Line[], delimiter: string): FoundLine[] 
     if (unitBelowHeader) return { ...line, kind: 'heading', unit: unitBelowHeader };
 
     const text = line.text.trim();
-    const isLoose = cells.length === 1 || text.startsWith('#') || !/[\p{L}\d]/u.test(text);
-    if (isLoose) return { ...line, ...readLooseLine(text, false) };
-    const inOrder = header.roles.length === 2 && header.groups[0]!.distance === 0;
-    const loose = delimiter === SPACES && inOrder ? readLooseLine(text, false) : null;
-    return { ...line, ...(loose ?? readRow(header, cells, delimiter)) };
+    const { distance, headerUnit } = header.groups[0]!;
+    const isTyped = delimiter === SPACES && header.roles.length === 2 && distance === 0;
+    if (isTyped || cells.length === 1 || text.startsWith('#') || !/[\p{L}\d]/u.test(text)) {
+      return { ...line, ...readLooseLine(text, false, headerUnit) };
+    }
+    return { ...line, ...readRow(header, cells, delimiter) };
   });
 }
 

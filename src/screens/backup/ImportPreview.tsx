@@ -18,12 +18,13 @@ import { useStores } from '../common/stores';
 
 const Item = observer(function Item({ plan, item }: { plan: ImportPlan; item: ImportItem }) {
   const { incoming, existing, status } = item;
-  const about = `${counted(incoming.marks.length, 'mark')}, edited ${formatDate(incoming.updatedAt)}`;
+  const about = ({ marks, updatedAt }: typeof incoming) =>
+    `${counted(marks.length, 'mark')}, edited ${formatDate(updatedAt)}`;
   const choice = plan.choiceFor(item);
   if (status === 'same') return <Row title={incoming.name} detail="Already here, unchanged." />;
   if (!existing) {
     return (
-      <Row title={incoming.name} detail={`New: ${about}.`}>
+      <Row title={incoming.name} detail={`New: ${about(incoming)}.`}>
         <Toggle
           bare
           label={`Import ${incoming.name}`}
@@ -33,10 +34,13 @@ const Item = observer(function Item({ plan, item }: { plan: ImportPlan; item: Im
       </Row>
     );
   }
-  const age = incoming.updatedAt > existing.updatedAt ? 'older' : 'newer';
+
   return (
     <>
-      <Row title={incoming.name} detail={`In the file: ${about}. Yours differs, and is ${age}.`} />
+      <Row
+        title={incoming.name}
+        detail={`They differ. In the file: ${about(incoming)}. Yours: ${about(existing)}.`}
+      />
       <Section>
         <Choice
           bare

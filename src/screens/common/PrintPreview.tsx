@@ -9,8 +9,8 @@ import { Section } from '@/ui/Section';
 import { PAPER } from '@/ui/theme';
 import { useWidth } from '@/ui/use-width';
 
-/** Near a phone's true size, and large enough to read a tape's labels. */
-const CLOSE_UP_POINTS_PER_MM = 4.4;
+/** A close-up is as wide as a pocket card, or the check ruler and three tapes. */
+const CLOSE_UP_MM = 96;
 const BORDER_MM = 4;
 
 function boundsOf(shapes: Shape[]) {
@@ -61,7 +61,7 @@ export function PrintPreview({ printout }: { printout: Printout }) {
     ? boundsOf(shapes)
     : { left: 0, top: 0, bottom: printout.heightMm };
   const [widthMm, heightMm] = [printout.widthMm - left, bottom - top];
-  const scale = closeUp ? CLOSE_UP_POINTS_PER_MM : width / widthMm;
+  const scale = width / (closeUp ? CLOSE_UP_MM : widthMm);
   const pages = printout.pages.length;
   return (
     <Section

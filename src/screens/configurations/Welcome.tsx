@@ -1,13 +1,19 @@
+import { observer } from 'mobx-react-lite';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
 
+import { Choice } from '@/ui/Choice';
 import { Row } from '@/ui/Row';
 import { Section } from '@/ui/Section';
 import { Text } from '@/ui/Text';
 import { space, useColors } from '@/ui/theme';
 
-export function Welcome() {
+import { useStores } from '../common/stores';
+import { LIST_UNIT_OPTIONS } from '../forms/inputs';
+
+export const Welcome = observer(function Welcome() {
   const colors = useColors();
+  const { settings, messages } = useStores();
   return (
     <>
       <View style={styles.top}>
@@ -36,7 +42,7 @@ export function Welcome() {
           No configurations yet
         </Text>
         <Text tone="secondary" style={styles.centred}>
-          A configuration is one bow, with its sight and its arrow.
+          Each is one bow, its sight and its arrow.
         </Text>
       </View>
       <Section rows>
@@ -48,9 +54,17 @@ export function Welcome() {
         <Row icon="marks" title="Shoot two marks" detail="One near and one far." />
         <Row icon="list" title="Get all the others" detail="On your sight’s own scale." />
       </Section>
+      <Section>
+        <Choice
+          label="I shoot in"
+          options={LIST_UNIT_OPTIONS}
+          value={settings.values.defaultUnit}
+          onChange={(defaultUnit) => messages.report(settings.update({ defaultUnit }))}
+        />
+      </Section>
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({
   top: { alignItems: 'center', gap: space.s, paddingVertical: space.xl },

@@ -148,7 +148,7 @@ const Detail = observer(function Detail({ calculator }: CalculatorProps) {
       <Scroll>
         <NextStep calculator={calculator} />
         <Setup calculator={calculator} />
-        <RangeSection calculator={calculator} />
+        <RangeSection key={arrow.distanceUnit} calculator={calculator} />
         <Tools calculator={calculator} />
       </Scroll>
       {renaming && <RenameDialog calculator={calculator} onClose={() => setRenaming(false)} />}

@@ -1,10 +1,12 @@
 import { observer } from 'mobx-react-lite';
 import { useState } from 'react';
 
+import { withArrow } from '@/model/edits';
 import { distanceLimits, limits } from '@/model/limits';
 import { isConverted, rangeProblem, roundedRange } from '@/model/range';
 import type { Calculator } from '@/state/calculator';
 import { Button } from '@/ui/Button';
+import { Choice } from '@/ui/Choice';
 import { Notice } from '@/ui/Notice';
 import { Columns, Section } from '@/ui/Section';
 
@@ -13,7 +15,7 @@ import { open } from '../common/navigation';
 import { useEdit } from '../common/use-edit';
 import { ConvertedDistanceField } from '../forms/fields';
 import { formOf } from '../forms/form';
-import { NumberInput } from '../forms/inputs';
+import { LIST_UNIT_OPTIONS, NumberInput } from '../forms/inputs';
 import { isComplete } from '../forms/saving';
 
 function rangeForm(calculator: Calculator) {
@@ -60,7 +62,16 @@ export const RangeSection = observer(function RangeSection({ calculator }: Calcu
   const live = { unit, onChangeText: save, onBlur: () => !form.dirty && form.reset() };
   return (
     <Section title="Distance range">
-      <Columns minWidth={84}>
+      <Choice
+        bare
+        label="Distances in"
+        options={LIST_UNIT_OPTIONS}
+        value={unit}
+        onChange={(distanceUnit) =>
+          edit((stored) => withArrow(stored, { ...stored.arrow, distanceUnit }))
+        }
+      />
+      <Columns minWidth={isConverted(range, unit) ? 120 : 84}>
         <NumberInput label="From" field={form.start} {...live} />
         <NumberInput label="To" field={form.end} {...live} />
         <NumberInput label="Step" field={form.step} {...live} />

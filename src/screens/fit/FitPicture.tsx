@@ -8,7 +8,7 @@ import { Text } from '@/ui/Text';
 import { DRAWING_FONT, useColors } from '@/ui/theme';
 import { useWidth } from '@/ui/use-width';
 
-const INSET = { left: 40, right: 10, top: 8, bottom: 22 };
+const INSET = { left: 40, right: 14, top: 8, bottom: 22 };
 
 export interface Dot {
   distance: number;

@@ -154,7 +154,7 @@ export const ReadingInput = observer(function ReadingInput({
       <NumberInput
         {...props}
         label="Clicks"
-        hint={`${field.clicksPerTurn} to a turn`}
+        unit={`of ${field.clicksPerTurn}`}
         field={field.clicks}
         after={null}
       />

@@ -13,7 +13,7 @@ export interface MarkLineProps {
   distance: string;
   /** Null when out of range. */
   mark: string | null;
-  spokenMark: string;
+  spokenMark: string | null;
   notes: string;
   bar: string;
   wideBar: boolean;
@@ -26,11 +26,14 @@ export const MarkLine = memo(function MarkLine(props: MarkLineProps) {
   const { index, distance, mark, spokenMark, notes, bar, wideBar, isAnchor, offScale, onPress } =
     props;
   const colors = useColors();
+  // Starts with the visible text, so that voice control can name the row.
   const label = [
-    `${distance}: ${spokenMark}`,
+    `${distance}: ${mark}`,
     offScale && OFF_SCALE,
     notes,
-    bar && `${wideBar ? 'unsure, ' : ''}${bar}`,
+    bar,
+    wideBar && 'unsure',
+    spokenMark !== mark && spokenMark,
   ]
     .filter(Boolean)
     .join(', ');
@@ -41,18 +44,18 @@ export const MarkLine = memo(function MarkLine(props: MarkLineProps) {
           <Text variant="figure">{distance}</Text>
           {isAnchor && <Icon name="anchor" size={18} />}
         </View>
-        <View style={[styles.pair, styles.end]}>
-          {offScale && (
-            <Text variant="label" tone="danger">
-              {OFF_SCALE}
-            </Text>
-          )}
+        <View style={[styles.pair, styles.reversed]}>
           <Text
             variant={mark === null ? 'body' : 'mark'}
             tone={mark === null ? 'secondary' : offScale ? 'danger' : 'text'}
           >
             {mark ?? OUT_OF_RANGE}
           </Text>
+          {offScale && (
+            <Text variant="label" tone="danger">
+              {OFF_SCALE}
+            </Text>
+          )}
         </View>
       </View>
       {Boolean(notes || bar) && (
@@ -92,5 +95,6 @@ const styles = StyleSheet.create({
     columnGap: 6,
     maxWidth: '100%',
   },
+  reversed: { flexGrow: 1, flexDirection: 'row-reverse' },
   end: { flexGrow: 1, justifyContent: 'flex-end' },
 });

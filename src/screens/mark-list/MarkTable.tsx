@@ -1,7 +1,7 @@
 import { observer } from 'mobx-react-lite';
 import { useState } from 'react';
 
-import { markText, OUT_OF_RANGE } from '@/formats/list-words';
+import { markText } from '@/formats/list-words';
 import { errorBar } from '@/model/confidence';
 import { enabledMarks } from '@/model/configuration';
 import type { MarkRow } from '@/model/mark-list';
@@ -31,9 +31,11 @@ function describeRow(calculator: Calculator, row: MarkRow) {
   return {
     distance: formatDistance(row),
     mark: row.scaleValue === null ? null : markText(row, format),
-    spokenMark: row.scaleValue === null ? OUT_OF_RANGE : format.spoken(row.scaleValue),
+    spokenMark: row.scaleValue === null ? null : format.spoken(row.scaleValue),
     notes: notes.filter(Boolean).join(' · '),
-    bar: bar ? `±${format.difference(bar.plusMinus)} · ${formatHeight(bar.atTargetM, unit)}` : '',
+    bar: bar
+      ? `±${format.difference(bar.plusMinus)} · ${formatHeight(bar.atTargetM, unit)} at target`
+      : '',
     wideBar: bar?.wide ?? false,
     isAnchor: row.isAnchor,
     offScale: row.offScale,
@@ -56,10 +58,7 @@ export const MarkTable = observer(function MarkTable({ calculator }: CalculatorP
   const { list, fitStatus } = calculator;
   const rows = list.ok ? list.value.rows : [];
   const anchorRow = anchoring === null ? undefined : rows[anchoring];
-  const bars =
-    fitStatus === 'current'
-      ? ' Nine times in ten the true mark is within the ±, which is also given as a miss at the target.'
-      : '';
+  const bars = fitStatus === 'current' ? ' Nine times in ten the true mark is within the ±.' : '';
   const header = (
     <>
       <ListingPicker calculator={calculator} />

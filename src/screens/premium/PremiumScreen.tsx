@@ -34,7 +34,7 @@ const Offer = observer(function Offer({ feature, wanted }: { feature: Feature; w
       {price && (
         <Button
           title={`Buy ${price}`}
-          label={`Buy ${title} for ${price}`}
+          label={`Buy ${price}: ${title}`}
           kind={wanted && state !== 'pending' ? 'primary' : 'secondary'}
           compact
           busy={purchases.waitingFor === feature}

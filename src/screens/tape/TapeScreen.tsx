@@ -75,6 +75,9 @@ const Tape = observer(function Tape({ calculator }: CalculatorProps) {
   // A dial's tape at the pin's own size would be wrong at every distance but one.
   const needsRatio = Boolean(findSight(sight.catalogueId)?.dial) && sight.tapeRatio === 1;
   const printout = layout?.ok && !needsRatio ? layout.value : null;
+  // The preview stays while a choice is half typed, so that the form below it does not jump.
+  const [shown, setShown] = useState(printout);
+  if (layout && shown !== printout) setShown(printout);
   const remember = () =>
     messages.report(settings.update({ lastPrintScale: printScale, tapeWidthMm: tapeWidthMm! }));
 
@@ -100,6 +103,7 @@ const Tape = observer(function Tape({ calculator }: CalculatorProps) {
         {layout && !layout.ok && layout.reason !== 'unreachable' && (
           <Notice kind="error" text={layout.message} />
         )}
+        {shown && <PrintPreview printout={shown} />}
         <Section title="Choices">
           <Columns>
             <PaperChoice />
@@ -139,7 +143,6 @@ const Tape = observer(function Tape({ calculator }: CalculatorProps) {
             onPress={() => setDialog('printer')}
           />
         </Section>
-        {printout && <PrintPreview printout={printout} />}
       </Scroll>
       {dialog === 'ratio' && <RatioDialog calculator={calculator} onClose={close} />}
       {dialog === 'printer' && <PrinterDialog onClose={close} />}

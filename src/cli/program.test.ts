@@ -1,0 +1,118 @@
+import { mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+
+import { firstTape, pdfPages } from '@test/support/pdf-lines';
+import { record, trueMarks } from '@test/support/records';
+
+import { createProgram } from './program';
+
+const folder = mkdtempSync(join(tmpdir(), 'sight-marks-'));
+afterAll(() => rmSync(folder, { recursive: true }));
+
+function file(name, content) {
+  writeFileSync(
+    join(folder, name),
+    typeof content === 'string' ? content : JSON.stringify(content),
+  );
+  return join(folder, name);
+}
+
+async function run(...args) {
+  const log = jest.spyOn(console, 'log').mockImplementation(() => undefined);
+  await createProgram('0').parseAsync(args, { from: 'user' });
+  const lines = log.mock.calls.map(([line]) => line);
+  const status = process.exitCode ?? 0;
+  log.mockRestore();
+  process.exitCode = undefined;
+  return {
+    status,
+    text: lines.join('\n'),
+    json: args.includes('--json') && lines.map((line) => JSON.parse(line)),
+  };
+}
+
+const SAMPLE = 'test/samples/v1-configuration.json';
+
+test('marks: a file that fails gives an error on its line and status 1, and the rest are done', async () => {
+  const { status, json } = await run('marks', join(folder, 'missing.json'), SAMPLE, '--json');
+  expect(status).toBe(1);
+  expect(json[0]).toEqual({ error: expect.stringContaining('cannot be read') });
+  expect(json[1].rows[0]).toEqual({
+    distance: 20,
+    scaleValue: expect.closeTo(14.2, 9),
+    launchAngleRad: expect.any(Number),
+    sightOffsetMm: expect.any(Number),
+    isAnchor: true,
+  });
+});
+
+test('marks: a downhill slope', async () => {
+  const { json } = await run('--json', 'marks', file('bow.json', record()), '--slope', '-35');
+  expect(json[0].rows[5].scaleValue).toBeCloseTo(
+    trueMarks(record(), [70], 0, -35)[0].scaleValue,
+    2,
+  );
+});
+
+test('marks: a table, in which a name cannot send escape codes', async () => {
+  const slow = record({ name: '\x1b[2JBow', arrow: { velocityFps: 100, dragFactor: 0.003 } });
+  const { text } = await run('marks', file('slow.json', slow));
+  expect(text).toMatch(/^ \[2JBow\n/);
+  expect(text).toMatch(/70 yd +out of range/);
+});
+
+test('fit: the velocity, the suspect and the error bars', async () => {
+  const marks = trueMarks(record({ arrow: { velocityFps: 250 } }), [10, 20, 30, 40, 50, 60]);
+  const [clean] = (await run('fit', file('clean.json', record({ marks })), '--json')).json;
+  expect(clean.velocityFps).toBeCloseTo(250, 0);
+  expect(clean.rows[0]).toEqual({
+    distance: 20,
+    scaleValue: expect.closeTo(marks[1].scaleValue, 2),
+    plusMinus: expect.any(Number),
+  });
+  marks[2].scaleValue += 4;
+  const slipped = file('slipped.json', record({ marks }));
+  expect(
+    (await run('fit', slipped, '--json')).json[0].residuals.filter(({ suspect }) => suspect),
+  ).toMatchObject([{ distance: 30 }]);
+  expect((await run('fit', slipped)).text).toMatch(/30 yd .* suspect: the others predict/);
+});
+
+test('cuts: level ground shoots as itself', async () => {
+  const [{ slopesDeg, rows }] = (await run('cuts', SAMPLE, '--round', 'WA-INDOOR', '--json')).json;
+  expect(rows[1]).toMatchObject({ distance: 25, unit: 'm' });
+  expect(rows[1].shootsAs[slopesDeg.indexOf(0)]).toBeCloseTo(25, 2);
+});
+
+test('tape: a PDF or HTML, by the name’s ending', async () => {
+  const [pdf, html] = [join(folder, 'tape.PDF'), join(folder, 'tape.html')];
+  await run('tape', SAMPLE, '--out', pdf, '--width', '12,5');
+  await run('tape', SAMPLE, '--out', html, '--paper', 'letter');
+  expect(firstTape((await pdfPages(new Uint8Array(readFileSync(pdf))))[0]).widthMm).toBeCloseTo(
+    12.5,
+    3,
+  );
+  expect(readFileSync(html, 'utf8')).toContain('size: 215.9mm 279.4mm');
+  expect((await run('tape', SAMPLE, '--out', join(folder, 'tape.png'), '--json')).status).toBe(1);
+});
+
+test('read: marks as typed, and an unreadable row by name', async () => {
+  const { json } = await run(
+    'read',
+    file('a.txt', '30: 5,1\n18m: 4.2'),
+    file('b.csv', '20,1\n30,3.5 / 4'),
+    '--unit',
+    'yd',
+    '--json',
+  );
+  expect(json).toEqual([
+    {
+      marks: [
+        { distance: 18, unit: 'm', scaleValue: 4.2 },
+        { distance: 30, unit: 'yd', scaleValue: 5.1 },
+      ],
+    },
+    { error: expect.stringContaining('Line 2, “30,3.5 / 4”') },
+  ]);
+});

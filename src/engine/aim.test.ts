@@ -1,0 +1,87 @@
+import fc from 'fast-check';
+
+import published from '@test/data/published.json';
+import { anyArrow, between } from '@test/support/arbitraries';
+import { projectileOf, referenceAngle, referenceFlight } from '@test/support/reference-solver';
+
+import { createAimer } from './aim';
+
+const radians = (degrees) => (degrees * Math.PI) / 180;
+const anyDistanceM = between(5 * 0.9144, 100);
+const missMm = (projectile, angleRad, distanceM, slopeRad) =>
+  Math.abs(referenceFlight(projectile, angleRad, distanceM, slopeRad).heightM) * 1000;
+
+test('without drag it is the closed form, on any slope', () => {
+  fc.assert(
+    fc.property(
+      between(30.48, 137.16),
+      anyDistanceM,
+      between(-60, 60),
+      (speedMps, distanceM, slopeDeg) => {
+        const slope = radians(slopeDeg);
+        const sine = Math.sin(slope) + (9.81 * distanceM * Math.cos(slope) ** 2) / speedMps ** 2;
+        const angleRad = createAimer({ speedMps, dragPerM: 0 }, slope)(distanceM);
+        if (sine > 1) expect(angleRad).toBeNull();
+        else expect(Math.abs(angleRad - (Math.asin(sine) - slope) / 2)).toBeLessThan(2e-6);
+      },
+    ),
+  );
+});
+
+test('over the whole of the field limits it agrees with the reference solver and loses no row', () => {
+  fc.assert(
+    fc.property(anyArrow, anyDistanceM, (arrow, distanceM) => {
+      const projectile = projectileOf(arrow);
+      const angleRad = createAimer(projectile, 0)(distanceM);
+      const expected = referenceAngle(projectile, distanceM);
+      expect(angleRad === null).toBe(expected === null);
+      if (expected === null) return;
+      expect(missMm(projectile, angleRad, distanceM, 0)).toBeLessThan(0.02);
+      // On the longest sight radius allowed.
+      expect(1100 * Math.abs(Math.tan(angleRad) - Math.tan(expected))).toBeLessThan(0.01);
+    }),
+    { numRuns: 600 },
+  );
+});
+
+test('on slopes to ±60° its angle lands on the centre, and no row is lost', () => {
+  fc.assert(
+    fc.property(anyArrow, anyDistanceM, between(-60, 60), (arrow, distanceM, slopeDeg) => {
+      const [projectile, slope] = [projectileOf(arrow), radians(slopeDeg)];
+      const angleRad = createAimer(projectile, slope)(distanceM);
+      if (angleRad === null) expect(referenceAngle(projectile, distanceM, slope)).toBeNull();
+      else expect(missMm(projectile, angleRad, distanceM, slope)).toBeLessThan(0.02);
+    }),
+    { numRuns: 400 },
+  );
+});
+
+test('it finds a distance that a shot at 45° falls short of, and takes the lower angle', () => {
+  const projectile = projectileOf({ massGrains: 300, velocityFps: 120, dragFactor: 0.002 });
+  const distanceM = 70.3;
+  expect(referenceFlight(projectile, Math.PI / 4, distanceM).heightM).toBeLessThan(0);
+  const angleRad = createAimer(projectile, 0)(distanceM);
+  expect(missMm(projectile, angleRad, distanceM, 0)).toBeLessThan(0.02);
+  expect(referenceFlight(projectile, angleRad + 0.001, distanceM).heightM).toBeGreaterThan(0);
+});
+
+test('a row does not depend on the rows solved before it', () => {
+  const projectile = projectileOf({ massGrains: 300, velocityFps: 120, dragFactor: 0.002 });
+  const aim = createAimer(projectile, 0);
+  expect(aim(100)).toBeNull();
+  expect(aim(60)).toBe(createAimer(projectile, 0)(60));
+});
+
+test('it gives the 42 published launch angles within 0.001°', () => {
+  const { setup, slopesDeg, metresThenDegrees } = published.launchAngles;
+  const errors = metresThenDegrees.flatMap(([distanceM, ...degrees]) =>
+    slopesDeg.map((slopeDeg, column) =>
+      Math.abs(
+        (createAimer(projectileOf(setup), radians(slopeDeg))(distanceM) * 180) / Math.PI -
+          degrees[column],
+      ),
+    ),
+  );
+  expect(errors).toHaveLength(42);
+  expect(Math.max(...errors)).toBeLessThan(0.001);
+});

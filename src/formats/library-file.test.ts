@@ -1,0 +1,169 @@
+import fc from 'fast-check';
+import { readFileSync } from 'node:fs';
+
+import { anyConfiguration } from '@test/support/arbitraries';
+import { configuration, testStamps, valueOf } from '@test/support/configurations';
+import { record } from '@test/support/records';
+
+import { fitStatus } from '@/model/accepted-fit';
+import { markList } from '@/model/mark-list';
+import { DEFAULT_SETTINGS } from '@/model/settings';
+
+import { readLibraryFile, writeBackup, writeConfigurationFile } from './library-file';
+
+const read = (text) => readLibraryFile(text, testStamps());
+const json = (overrides) => JSON.stringify(record(overrides));
+const backupOf = (configurations, unreadable = []) =>
+  writeBackup({ configurations, settings: DEFAULT_SETTINGS, unreadable });
+const sample = (name) => readFileSync(`test/samples/${name}`, 'utf8');
+
+test('any valid library comes back exactly', () => {
+  fc.assert(
+    fc.property(
+      fc.uniqueArray(anyConfiguration, { maxLength: 4, selector: ({ id }) => id }),
+      (configurations) => {
+        expect(valueOf(read(backupOf(configurations)))).toEqual({
+          configurations,
+          settings: DEFAULT_SETTINGS,
+          unreadable: [],
+        });
+        for (const one of configurations)
+          expect(valueOf(read(writeConfigurationFile(one))).configurations).toEqual([one]);
+      },
+    ),
+    { numRuns: 50 },
+  );
+});
+
+describe('frozen samples of format version 1', () => {
+  test('a backup opens whole, with its fit still current', () => {
+    const file = valueOf(read(sample('v1-backup.json')));
+    expect(JSON.parse(writeBackup(file))).toEqual(JSON.parse(sample('v1-backup.json')));
+    expect(fitStatus(file.configurations[0])).toBe('current');
+  });
+
+  test('a configuration with only the basic fields opens with every tool off', () => {
+    const [config] = valueOf(read(sample('v1-configuration.json'))).configurations;
+    expect(config).toMatchObject({
+      air: null,
+      round: null,
+      pins: [],
+      fit: null,
+      sight: { tapeRatio: 1, clicksPerTurn: null },
+    });
+    expect(valueOf(markList(config)).rows[0].scaleValue).toBeCloseTo(14.2, 9);
+  });
+});
+
+test('hand-typed letter case makes no difference', () => {
+  const clean = json({
+    anchorDistance: 30,
+    anchorValue: 5,
+    marks: [{ distance: 20, scaleValue: 1 }],
+  });
+  const typed = clean
+    .replace('"marks"', '"Marks"')
+    .replace('anchorValue', 'anchor_value')
+    .replace('scaleValue', 'SCALEVALUE')
+    .replace('"yd"', '"YD"');
+  const opened = (text) => readLibraryFile(text, { newId: () => 'id', now: () => '2027-01-01' });
+  expect(valueOf(opened(`\uFEFF${typed}`))).toEqual(valueOf(opened(clean)));
+});
+
+test('a backup carries unreadable records, and gives back any that can now be read', () => {
+  const file = valueOf(read(backupOf([], ['{"cut', json()])));
+  expect(file).toMatchObject({ configurations: [{ name: 'Field bow' }], unreadable: ['{"cut'] });
+});
+
+test('a full library fits the file limit', () => {
+  const marks = Array.from({ length: 30 }, (_, i) => ({
+    id: `mark-id-${1000 + i}`,
+    distance: 20.5 + i,
+    scaleValue: 123.45,
+  }));
+  const full = configuration({ marks });
+  const library = Array.from({ length: 1000 }, (_, i) => ({ ...full, id: `bow-id-${10000 + i}` }));
+  expect(valueOf(read(backupOf(library))).configurations).toHaveLength(1000);
+});
+
+test.each([
+  ['truncated', json().slice(0, 80), /cut short/],
+  ['a list', '[1]', /not hold a Sight Marks record/],
+  ['another app’s', '{"name":"x"}', /sight is missing/],
+  ['a picture', '\x89PNG\r\n\x1a\n\0\0\0\rIHDR\0\0', /not a UTF-8 text file/],
+  [
+    'deeply nested',
+    `{"sight":${'['.repeat(100_000)}${']'.repeat(100_000)}}`,
+    /sight\.scaleKind is missing/,
+  ],
+  ['newer', json({ version: 2, sight: null }), /newer version/],
+  [
+    'past a limit',
+    json({ sight: { eyeToSightMm: 300 } }),
+    /^sight\.eyeToSightMm must be from 500 to 1100 mm, not 300\.$/,
+  ],
+  ['a number as text', json({ rangeEnd: '70' }), /rangeEnd must be a number/],
+  [
+    'a mark too far',
+    json({ marks: [{ distance: 120, scaleValue: 1 }] }),
+    /marks\[0\]\.distance must be from 5 to 100 yd/,
+  ],
+  ['31 marks', json({ marks: Array(31).fill({ distance: 20, scaleValue: 1 }) }), /at most 30/],
+  ['half an anchor', json({ anchorDistance: 20 }), /given together/],
+  ['a backwards range', json({ rangeStart: 80 }), /end at or beyond its start/],
+  [
+    '105 rows',
+    json({ rangeStart: 5, rangeEnd: 100, rangeEndUnit: 'm', rangeStep: 1 }),
+    /at most 100/,
+  ],
+  [
+    'a scale at odds with its kind',
+    json({ sight: { scaleKind: 'mm' } }),
+    /unitsPerTravel must be the travel/,
+  ],
+  ['an id that is a path', json({ id: '../settings' }), /^id must be/],
+  ['twice the same id', backupOf([configuration(), configuration()]), /same id/],
+  [
+    '1001 configurations',
+    JSON.stringify({ format: 'sight-marks-backup', configurations: Array(1001).fill(0) }),
+    /limit of 1000/,
+  ],
+  ['over 5 MB', ' '.repeat(5_000_001), /5 MB/],
+])('refuses a file that is %s', (_, text, message) => {
+  expect(read(text)).toMatchObject({ ok: false, message: expect.stringMatching(message) });
+});
+
+test('keys such as __proto__ and entitlements are left behind', () => {
+  const text = json().replace('{', '{"__proto__":{"hacked":1},"entitlements":["chart"],');
+  const [config] = valueOf(read(text)).configurations;
+  expect(config).toEqual(configuration());
+  expect(config.hacked ?? {}.hacked).toBeUndefined();
+});
+
+test('with any field replaced by any JSON, a file is refused or is sound', () => {
+  const original = JSON.parse(sample('v1-backup.json')).configurations[0];
+  const pathsOf = (value) =>
+    value && typeof value === 'object'
+      ? Object.keys(value).flatMap((key) => [
+          [key],
+          ...pathsOf(value[key]).map((rest) => [key, ...rest]),
+        ])
+      : [];
+  fc.assert(
+    fc.property(
+      fc.constantFrom(...pathsOf(original)),
+      fc.jsonValue({ maxDepth: 2 }),
+      (path, junk) => {
+        const mutated = JSON.parse(JSON.stringify(original));
+        path.slice(0, -1).reduce((parent, key) => parent[key], mutated)[path.at(-1)] = junk;
+        const result = read(JSON.stringify(mutated));
+        if (!result.ok) return expect(result.message).toMatch(/^\S.*\.$/s);
+        const [config] = result.value.configurations;
+        expect(valueOf(read(writeConfigurationFile(config))).configurations[0].name).toBe(
+          config.name,
+        );
+      },
+    ),
+    { numRuns: 1000 },
+  );
+});

@@ -1,0 +1,57 @@
+import Papa from 'papaparse';
+
+import { configuration, valueOf } from '@test/support/configurations';
+
+import { markList } from '@/model/mark-list';
+
+import { writeMarkCsv } from './mark-csv';
+import { readMarks } from './mark-file/read-marks';
+import { fileName } from './text-file';
+
+const listOf = (config) => valueOf(markList(config));
+const csvOf = (config, decimalComma = false) =>
+  writeMarkCsv(config, listOf(config), null, decimalComma);
+
+test.each([
+  ['negative values', { sight: { direction: 'down' } }],
+  [
+    'clicks',
+    { sight: { clicksPerTurn: 20, notation: 'clicks' }, anchorDistance: 40, anchorValue: 1 },
+  ],
+  ['rows out of range', { arrow: { velocityFps: 120, dragFactor: 0.002 }, rangeEnd: 100 }],
+  [
+    'converted distances',
+    { rangeEnd: 100, rangeStartUnit: 'm', rangeEndUnit: 'm', rangeStepUnit: 'm' },
+  ],
+  ['a name that looks like a mark', { name: '18m: 4.2\n30,5' }],
+])('a list with %s imports back', (_, overrides) => {
+  const config = configuration(overrides);
+  const rows = listOf(config).rows.filter((row) => row.scaleValue !== null);
+  for (const decimalComma of [false, true]) {
+    const { marks, problems } = valueOf(
+      readMarks(csvOf(config, decimalComma), { unit: null, clicksPerTurn: null }),
+    );
+    expect(problems).toEqual([]);
+    expect(marks.map(({ distance, unit }) => distance * (unit === 'm' ? 1 : 0.9144))).toEqual(
+      rows.map((row) => expect.closeTo(row.distance * 0.9144, 3)),
+    );
+    expect(marks.map((mark) => mark.scaleValue)).toEqual(
+      rows.map((row) => expect.closeTo(row.scaleValue, 2)),
+    );
+  }
+});
+
+test.each(['=1+1', '@SUM(A1)', 'a,=1+1', 'a;+cmd', 'a\n=1', 'a"\t=1'])(
+  'the name %j never starts a cell',
+  (name) => {
+    for (const delimiter of [',', ';', '\t']) {
+      const cells = Papa.parse(csvOf(configuration({ name })), { delimiter }).data.flat();
+      expect(cells.filter((cell) => /^\s*[=+@]/.test(cell))).toEqual([]);
+    }
+  },
+);
+
+test('file names keep any script, and nothing else', () => {
+  expect(fileName('../Лук: 弓 <1>', 'tape', 'pdf')).toBe('Лук-弓-1-tape.pdf');
+  expect(fileName('...', 'tape', 'pdf')).toBe('tape.pdf');
+});

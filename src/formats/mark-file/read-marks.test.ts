@@ -1,0 +1,197 @@
+import fc from 'fast-check';
+
+import { valueOf } from '@test/support/configurations';
+
+import { readMarks } from './read-marks';
+
+const OPTIONS = { unit: 'yd', clicksPerTurn: 20 };
+const read = (text, options) => valueOf(readMarks(text, { ...OPTIONS, ...options }));
+const summary = ({ marks }) =>
+  marks.map(({ distance, unit, scaleValue }) => `${distance}${unit}=${scaleValue}`).join(' ');
+const YARDS = '20yd=1.5 40yd=3.25';
+const METRES = '20m=1.5 40m=3.25';
+
+test.each([
+  ['a header', 'distance,sight_marking\n20,1.5\n40,3.25\n', YARDS],
+  ['no header', '20,1.5\n40,3.25', YARDS],
+  ['old Mac line ends', 'Distance,Mark\r20,1.5\r40,3.25\r', YARDS],
+  ['reversed columns', 'MARK,DISTANCE\n1.5,20\n3.25,40', YARDS],
+  ['reversed columns and spaces', 'Mark Distance\n15 20\n32 40', '20yd=15 40yd=32'],
+  [
+    'a title, semicolons and decimal commas',
+    '\uFEFFBogen 2027;\r\n\r\nEntfernung (m);Visier\r\n20;1,5\r\n;\r\n40;3,25',
+    METRES,
+  ],
+  ['quoted decimal commas', '"Distance","Mark"\n"20","1,5"\n"40","3,25"', YARDS],
+  ['quoted decimal commas and no header', '20,"1,5"\n40,"3,25"', YARDS],
+  ['Excel’s separator line', 'sep=;\nYards;Setting\n20;1.5\n40;3.25', YARDS],
+  [
+    'dates, notes and descending rows',
+    'Date\tDistance\tMark\tNote\n2026-05-03\t40\t3.25\t"2 of 3,\nwindy"\n3/5/26\t20\t1.5\t',
+    YARDS,
+  ],
+  ['a unit column', 'dist,unit,reading\n18,m,1.5\n40,Yards,3.25', '18m=1.5 40yd=3.25'],
+  ['a unit column and no header', '18,m,1.5\n40,yd,3.25\n20,ft,2', '20ft=2 18m=1.5 40yd=3.25'],
+  ['the unit last', '20,1.5,m\n40,3.25,m', METRES],
+  ['a row of units', 'Distance,Mark\nm,cm\n20,1.5\n40,3.25', METRES],
+  ['units in the cells', 'Distance;Mark\n20 m;1,5 cm\n40m;3,25cm', METRES],
+  ['a unit in the title', 'Marks in metres\n20 1.5\n40 3.25', METRES],
+  ['a distance in the title', 'Set up for 70 metres\n20 1.5\n40 3.25', YARDS],
+  ['a title with a comma', 'Hoyt marks, yards\n20,15\n40,32', '20yd=15 40yd=32'],
+  ['sections by unit', 'Metres\n18: 1.5\nYards:\n40: 3.25', '18m=1.5 40yd=3.25'],
+  ['typed lines', '20M: 1,5\n40 metres = 3.25', METRES],
+  ['bullets, dashes and notes', '- 20 yds - 1.5 windy\n• 40y → 3.25 (new nocks)', YARDS],
+  ['pasted columns', '20: 1.5\t60: 5\n40: 3.25\t80: 7', `${YARDS} 60yd=5 80yd=7`],
+  ['pairs on one line', '20: 1,5, 40: 3,25', YARDS],
+  ['tables side by side', 'Distance,Mark,Distance,Mark\n20,1.5,60,5\n40,3.25,,', `${YARDS} 60yd=5`],
+  ['a table on its side', 'Distance (m)\t20\t40\nMark\t1,5\t3,25', METRES],
+  [
+    'a Markdown table',
+    '```\n| Distance | Mark |\n|---|---|\n| 20 | 1.5 |\n| 40 | 3.25 |\n```',
+    YARDS,
+  ],
+  ['aligned columns', 'Distance (m)   Sight mark\n20             1.5\n40             3.25', METRES],
+  ['a mark column under the bow’s name', 'Distance,Hoyt\n20,1.5\n40,3.25', YARDS],
+  ['negative marks and exponents', '20 −1.5\n40,3.25E+00', '20yd=-1.5 40yd=3.25'],
+  ['turns and clicks', '20: 12t 5c\n40: 34 turns 15 clicks', '20yd=12.25 40yd=34.75'],
+  [
+    'turns and clicks in columns',
+    'Distance,Turns,Clicks\n20,12,5\n40,34,15',
+    '20yd=12.25 40yd=34.75',
+  ],
+])('reads %s', (_, text, expected) => {
+  const file = read(text);
+  expect(file.problems).toEqual([]);
+  expect(summary(file)).toBe(expected);
+});
+
+test.each([
+  ['two marks in a cell', 'distance,mark\n20,1.5\n30,2 / 3\n40,3.25', /^Line 3, “30,2 \/ 3”/],
+  ['a blank mark', 'distance,mark\n20,1.5\n30,\n40,3.25', /^Line 3.*no mark/],
+  ['a decimal comma among commas', 'distance,mark\n20,1.5\n30,2,4\n40,3.25', /^Line 3.*semicolons/],
+  [
+    'the same, spilling into the notes',
+    'distance,mark,note\n20,1.5,\n30,2,4\n40,3.25,',
+    /^Line 3.*semicolons/,
+  ],
+  ['the same, with no header', '30,2,4\n20,1.5\n40,3.25', /^Line 1.*three numbers/],
+  ['a dash that may be a minus', '20 1.5\n30-2.4\n40 3.25', /^Line 2.*minus/],
+  ['a row of bare numbers', '20 1.5\n40 3.25\n50 60 70 80', /^Line 3/],
+  ['a mistyped first line', '3O: 2.4\n20: 1.5\n40: 3.25', /^Line 1/],
+  ['a distance in words', '20: 1.5\nthirty: same\n40: 3.25', /^Line 2/],
+  ['a distance past the limit', '20: 1.5\n40: 3.25\n120: 9', /^Line 3.*from 5 to 100/],
+  ['too many clicks', '20: 1.5\n40: 3.25\n50: 4t 25c', /^Line 3.*only 20 clicks/],
+  [
+    'a line after a cell of two lines',
+    'Distance,Mark,Note\n20,1.5,"a\nb"\n40,3.25,\n50,x,',
+    /^Line 5/,
+  ],
+  [
+    'an unclosed quotation mark',
+    'Distance,Mark,Note\n20,1.5,\n40,3.25,\n50,4,"a\n60,5,',
+    /^Line 4.*not closed/,
+  ],
+])('names %s, and still reads the rest', (_, text, problem) => {
+  const file = read(text);
+  expect(file.problems).toEqual([expect.stringMatching(problem)]);
+  expect(summary(file)).toBe(YARDS);
+});
+
+test('does not choose between two columns of marks', () => {
+  expect(read('Distance,Old mark,New mark\n20,1,2')).toMatchObject({
+    marks: [],
+    problems: [expect.stringContaining('“Old mark” or “New mark”')],
+  });
+});
+
+test('keeps a year-first date, and guesses no other', () => {
+  const [near, far] = read('Date,Distance,Mark\n2026-05-03,20,1\n03/05/2026,40,2').marks;
+  expect(new Date(near.enteredAt).toDateString()).toBe('Sun May 03 2026');
+  expect(far.enteredAt).toBeUndefined();
+});
+
+test.each([
+  ['nothing', ' \n', /empty/],
+  ['a header alone', 'Distance,Mark\n', /No marks/],
+  ['UTF-16', Buffer.from('20,1.5\n', 'utf16le').toString('utf8'), /not a UTF-8 text file/],
+  ['too many lines', '20,1\n'.repeat(10_001), /10000 lines/],
+  ['too many bytes', 'x'.repeat(5_000_001), /5 MB/],
+  ['no unit anywhere', '20,1.5', /yards or metres/],
+])('refuses %s', (_, text, message) => {
+  expect(readMarks(text, { ...OPTIONS, unit: null })).toMatchObject({
+    ok: false,
+    message: expect.stringMatching(message),
+  });
+});
+
+test('any marks come back from any separator, decimal sign and line end', () => {
+  const mark = fc.tuple(fc.integer({ min: 5, max: 100 }), fc.integer({ min: -9999, max: 9999 }));
+  const style = fc.tuple(
+    fc.constantFrom(';', '\t', ' ', ': ', ' = ', ' | '),
+    fc.constantFrom('.', ','),
+    fc.constantFrom('\n', '\r\n'),
+  );
+  fc.assert(
+    fc.property(
+      fc.uniqueArray(mark, { minLength: 1, selector: ([distance]) => distance }),
+      style,
+      (marks, [gap, point, end]) => {
+        const text = marks
+          .map(([distance, value]) => `${distance}${gap}${`${value / 100}`.replace('.', point)}`)
+          .join(end);
+        const expected = [...marks]
+          .sort(([a], [b]) => a - b)
+          .map(([distance, value]) => `${distance}yd=${value / 100}`);
+        expect(summary(read(text))).toBe(expected.join(' '));
+      },
+    ),
+  );
+});
+
+test('fuzzed text never throws, and every line with a digit is accounted for', () => {
+  const piece = fc.constantFrom(
+    '20',
+    '4.5',
+    '1,5',
+    ',',
+    ';',
+    '\t',
+    ' ',
+    ':',
+    '-',
+    '\n',
+    '\n',
+    'm',
+    'yd',
+    'Distance',
+    'Mark',
+    't',
+    'c',
+    '#',
+    '|',
+    'é',
+    '\u2028',
+  );
+  fc.assert(
+    fc.property(fc.array(piece, { maxLength: 40, size: 'max' }), (pieces) => {
+      const text = pieces.join('');
+      const result = readMarks(text, OPTIONS);
+      if (!result.ok) return expect(result.reason).toMatch(/^(empty|no-marks)$/);
+      const { marks, problems, setAside } = result.value;
+      expect(
+        marks.every(({ distance, scaleValue }) => distance >= 5 && Number.isFinite(scaleValue)),
+      ).toBe(true);
+      const lines = text.split(/[\n\u2028]/).filter((line) => /\d/.test(line)).length;
+      const headerIsRefused = problems.some((problem) => problem.includes('could be in'));
+      if (!headerIsRefused)
+        expect(marks.length + problems.length + setAside.length).toBeGreaterThanOrEqual(lines);
+    }),
+    { numRuns: 2000 },
+  );
+  fc.assert(
+    fc.property(
+      fc.string({ unit: 'binary' }),
+      (text) => typeof readMarks(text, OPTIONS).ok === 'boolean',
+    ),
+  );
+});

@@ -1,0 +1,74 @@
+import { flagsFrom } from '@/state/flags';
+
+import { testStamps } from './configurations';
+import { FakeBilling } from './fake-billing';
+
+export class FakeStorage {
+  temporaryBecause = null;
+  /** Decides, write by write, whether the disk is full. */
+  fails = () => false;
+  listeners = new Set();
+
+  constructor(texts = {}) {
+    this.texts = new Map(Object.entries(texts));
+  }
+
+  keys = () => [...this.texts.keys()];
+  get = (key) => this.texts.get(key);
+  remove = (key) => void this.texts.delete(key);
+  snapshot = () => Object.fromEntries(this.texts);
+  record = (id = 'bow') => JSON.parse(this.get(`configuration.${id}`));
+
+  set(key, text) {
+    if (this.fails(key)) throw new Error('disk full');
+    this.texts.set(key, text);
+  }
+
+  onChangeElsewhere(listener) {
+    this.listeners.add(listener);
+    return () => this.listeners.delete(listener);
+  }
+}
+
+function fakeDevice() {
+  const device = {
+    shared: [],
+    printed: [],
+    /** The text of the file that the archer will pick. */
+    file: null,
+    awake: false,
+    tiltTo: null,
+    usesDecimalComma: false,
+    share: async (file) => void device.shared.push(file),
+    print: async (printout) => void device.printed.push(printout),
+    pickFile: async () =>
+      device.file === null ? null : { bytes: device.file.length, text: async () => device.file },
+    tilt: {
+      isAvailable: async () => true,
+      watch(listener) {
+        device.tiltTo = listener;
+        return () => (device.tiltTo = null);
+      },
+    },
+    keepAwake() {
+      device.awake = true;
+      return () => (device.awake = false);
+    },
+    onForeground(listener) {
+      device.comeToForeground = listener;
+      return () => undefined;
+    },
+  };
+  return device;
+}
+
+export function fakeServices(texts = {}, overrides = {}) {
+  return {
+    storage: new FakeStorage(texts),
+    billing: new FakeBilling(),
+    flags: flagsFrom(),
+    device: fakeDevice(),
+    stamps: testStamps(),
+    ...overrides,
+  };
+}
