@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import published from '@test/data/published.json';
 import { anyArrow, between } from '@test/support/arbitraries';

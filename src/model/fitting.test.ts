@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { anyConfiguration, between } from '@test/support/arbitraries';
 import { configuration, valueOf } from '@test/support/configurations';

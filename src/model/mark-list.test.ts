@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import reference from '@test/data/reference-marks.json';
 import { anyConfiguration, between } from '@test/support/arbitraries';

@@ -1,5 +1,5 @@
 /** Anything that the field limits allow. The limits are restated, so that a change to one is noticed. */
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 const STEPS = 1_000_000;
 
