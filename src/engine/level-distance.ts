@@ -4,7 +4,7 @@ import { createSightCurve, type Bow } from './sight';
 const TURN_ROUND_SEARCH_M = { nearest: 1, farthest: 40, tolerance: 0.002 };
 /** Straight lines between nodes this close stay within 0.01 mm of an ordinary bow's curve. */
 const NODE_SPACING_M = 0.25;
-export const FARTHEST_LEVEL_DISTANCE_M = 150;
+const FARTHEST_LEVEL_DISTANCE_M = 150;
 
 export interface LevelDistances {
   /** Where the pin is highest. Closer in, parallax takes it down again. */

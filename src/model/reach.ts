@@ -1,11 +1,7 @@
-import { FARTHEST_LEVEL_DISTANCE_M } from '@/engine/level-distance';
-
 import type { Bow } from './bow';
 import type { Clearance } from './configuration';
 import { offsetMAt, type Placement } from './placement';
 import type { LevelDistances } from './shoots-as';
-
-export { FARTHEST_LEVEL_DISTANCE_M };
 
 /** `never`: the limit is passed at every distance. `beyond`: not within the arrow's range, or 150 m. */
 export type Reach = { kind: 'at'; distanceM: number } | { kind: 'never' | 'beyond' };
