@@ -150,7 +150,8 @@ export function fromRecord(record: unknown, stamps: Stamps): Result<Configuratio
     unit: own ?? fields.arrow.distanceUnit,
   });
   const createdAt = fields.createdAt ?? stamps.now();
-  const idsAreUnique = new Set(fields.marks.map((mark) => mark.id)).size === fields.marks.length;
+  const markIds = new Set(fields.marks.flatMap((mark) => mark.id ?? []));
+  const idsAreUsable = markIds.size === fields.marks.length;
   const configuration: Configuration = {
     id: fields.id ?? stamps.newId(),
     name: fields.name,
@@ -173,7 +174,7 @@ export function fromRecord(record: unknown, stamps: Stamps): Result<Configuratio
           },
     marks: fields.marks.map((mark, index) => ({
       // By position, so that reading the same record twice gives the same ids.
-      id: idsAreUnique && mark.id ? mark.id : `mark-${index + 1}`,
+      id: idsAreUsable && mark.id ? mark.id : `mark-${index + 1}`,
       ...at(mark.distance, mark.unit),
       scaleValue: mark.scaleValue,
       enabled: mark.enabled,

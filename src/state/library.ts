@@ -159,10 +159,8 @@ export class Library {
   /** An undo lapses with the next change, so it can neither lose later work nor pass the free limit. */
   private offerUndo(text: string, before: Configuration): void {
     const after = this.get(before.id);
-    const count = this.storedIds().length;
-    this.messages.say(text, () =>
-      compareStructural(this.refresh(before.id), after) &&
-      (after || this.storedIds().length <= count)
+    const heldAfterDeleting = after ? null : this.storedIds().length;
+    this.messages.say(text, () => compareStructural(this.refresh(before.id), after) && (heldAfterDeleting === null || this.storedIds().length <= heldAfterDeleting)
         ? this.put(before.id, before)
         : failure('overtaken', 'That cannot be undone: another window has made changes since.'),
     );

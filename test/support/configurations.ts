@@ -2,11 +2,12 @@ import { fromRecord } from '@/formats/configuration-record';
 
 import { record } from './records';
 
+let ids = 0;
+
 export function testStamps() {
-  let ids = 0;
   let seconds = 0;
   return {
-    newId: () => `id${++ids}-${Math.random().toString(36).slice(2, 8)}`,
+    newId: () => `id${++ids}`,
     now: () => new Date(Date.UTC(2027, 0, 6, 12, 0, seconds++)).toISOString(),
   };
 }
