@@ -9,6 +9,9 @@ const VERTICAL_MARGIN_RAD = 0.02;
 const MISS_TOLERANCE_M = 5e-6;
 /** A larger last correction means a miss that hardly depends on the angle, where it could overshoot. */
 const MAX_POLISH_RAD = 2e-6;
+const SECANT_MISS_M = 3e-6;
+/** Below this, the miss is close to a straight line in the angle. Uphill, that ends sooner. */
+const GENTLE_ANGLE_RAD = 0.25;
 const LONGEST_SHOT_TOLERANCE_RAD = 1e-7;
 const SECANT_ONLY_SHOTS = 8;
 const MAX_SHOTS = 120;
@@ -24,6 +27,7 @@ function flatFireDropFactor(dragPerM: number, distanceM: number): number {
 
 export function createAimer(projectile: Projectile, slopeRad: number): Aimer {
   const maxAngleRad = min(MAX_ANGLE_RAD, PI / 2 - slopeRad - VERTICAL_MARGIN_RAD);
+  const gentleAngleRad = GENTLE_ANGLE_RAD * cos(Math.max(0, slopeRad));
   const sinSlope = sin(slopeRad);
   const dropPerM = (GRAVITY_MPS2 * cos(slopeRad) ** 2) / projectile.speedMps ** 2;
   let longestShot: { angleRad: number; distanceM: number } | undefined;
@@ -73,6 +77,11 @@ export function createAimer(projectile: Projectile, slopeRad: number): Aimer {
       if (abs(missM) < MISS_TOLERANCE_M && (bracketed || missPerRad > 0)) {
         return abs(correctionRad) < MAX_POLISH_RAD ? angleRad - correctionRad : angleRad;
       }
+
+      // The secant's own miss is about distance × its last two steps, so a small one needs no proof.
+      const secantMissM = distanceM * abs(correctionRad * (angleRad - lastAngleRad));
+      const gentle = angleRad < gentleAngleRad && missPerRad > distanceM / 2;
+      if (shot > 0 && gentle && secantMissM < SECANT_MISS_M) return angleRad - correctionRad;
 
       if (missM > 0) {
         high = angleRad;

@@ -10,15 +10,19 @@
  */
 
 // Hermes looks a global up on every use.
-const { abs, cos, min, sin, sqrt, tan } = Math;
+const { cos, sin, sqrt, tan } = Math;
 
 export const GRAVITY_MPS2 = 9.81;
 
 /** The most that pace and gradient may change in one step, as a fraction. */
-const CHANGE_PER_STEP = 0.04;
+const CHANGE_PER_STEP = 0.06;
+/** Gravity along the line bends the pace more sharply than drag does, and uphill it ends in a stall. */
+const UPHILL_WEIGHT = 2.6;
+const DOWNHILL_WEIGHT = 1.6;
 
 /** An arrow falling this steeply (89°) has stopped gaining distance. */
 const STALL_GRADIENT = -60;
+const NO_FLOOR = -Infinity;
 
 export interface Projectile {
   speedMps: number;
@@ -50,63 +54,64 @@ export function launch(projectile: Projectile, angleRad: number, slopeRad: numbe
   };
 }
 
-/** One RK4 step towards `towardsM`, as long as accuracy allows. */
-function step(flight: Flight, towardsM: number): void {
-  const k = flight.dragPerM;
-  const gx = flight.gravityAlongMps2;
-  const gy = flight.gravityAcrossMps2;
-  const p1 = flight.gradient;
-  const r1 = flight.paceSPerM;
+/** RK4 steps, each as long as accuracy allows, until the arrow arrives, stalls or falls below the floor. */
+function advance(flight: Flight, towardsM: number, floorM: number): void {
+  const { dragPerM: k, gravityAlongMps2: gx, gravityAcrossMps2: gy } = flight;
+  let { distanceM: x, heightM: y, gradient: p, paceSPerM: r, timeS: t } = flight;
+  const alongMps2 = gx < 0 ? -gx * UPHILL_WEIGHT : gx * DOWNHILL_WEIGHT;
 
-  const stretch = sqrt(1 + p1 * p1);
-  const dp1 = (gy - p1 * gx) * r1 * r1;
-  const dr1 = (k * stretch - gx * r1 * r1) * r1;
+  while (x !== towardsM && y >= floorM && p >= STALL_GRADIENT) {
+    const stretch = sqrt(1 + p * p);
+    const dp1 = (gy - p * gx) * r * r;
+    const dr1 = (k * stretch - gx * r * r) * r;
 
-  const longestM = CHANGE_PER_STEP / (k * stretch + abs(gx) * r1 * r1 - dp1 / stretch);
-  const remainingM = towardsM - flight.distanceM;
-  const h = min(longestM, remainingM);
-  const half = h / 2;
+    const longestM = CHANGE_PER_STEP / (k * stretch + alongMps2 * r * r - dp1 / stretch);
+    const arrives = towardsM - x <= longestM;
+    const h = arrives ? towardsM - x : longestM;
+    const half = h / 2;
 
-  const p2 = p1 + half * dp1;
-  const r2 = r1 + half * dr1;
-  const dp2 = (gy - p2 * gx) * r2 * r2;
-  const dr2 = (k * sqrt(1 + p2 * p2) - gx * r2 * r2) * r2;
+    const p2 = p + half * dp1;
+    const r2 = r + half * dr1;
+    const dp2 = (gy - p2 * gx) * r2 * r2;
+    const dr2 = (k * sqrt(1 + p2 * p2) - gx * r2 * r2) * r2;
 
-  const p3 = p1 + half * dp2;
-  const r3 = r1 + half * dr2;
-  const dp3 = (gy - p3 * gx) * r3 * r3;
-  const dr3 = (k * sqrt(1 + p3 * p3) - gx * r3 * r3) * r3;
+    const p3 = p + half * dp2;
+    const r3 = r + half * dr2;
+    const dp3 = (gy - p3 * gx) * r3 * r3;
+    const dr3 = (k * sqrt(1 + p3 * p3) - gx * r3 * r3) * r3;
 
-  const p4 = p1 + h * dp3;
-  const r4 = r1 + h * dr3;
-  const dp4 = (gy - p4 * gx) * r4 * r4;
-  const dr4 = (k * sqrt(1 + p4 * p4) - gx * r4 * r4) * r4;
+    const p4 = p + h * dp3;
+    const r4 = r + h * dr3;
+    const dp4 = (gy - p4 * gx) * r4 * r4;
+    const dr4 = (k * sqrt(1 + p4 * p4) - gx * r4 * r4) * r4;
 
-  const sixth = h / 6;
-  flight.distanceM = h === remainingM ? towardsM : flight.distanceM + h;
-  flight.heightM += sixth * (p1 + 2 * (p2 + p3) + p4);
-  flight.timeS += sixth * (r1 + 2 * (r2 + r3) + r4);
-  flight.gradient = p1 + sixth * (dp1 + 2 * (dp2 + dp3) + dp4);
-  flight.paceSPerM = r1 + sixth * (dr1 + 2 * (dr2 + dr3) + dr4);
+    const sixth = h / 6;
+    x = arrives ? towardsM : x + h;
+    y += sixth * (p + 2 * (p2 + p3) + p4);
+    t += sixth * (r + 2 * (r2 + r3) + r4);
+    p += sixth * (dp1 + 2 * (dp2 + dp3) + dp4);
+    r += sixth * (dr1 + 2 * (dr2 + dr3) + dr4);
+  }
+
+  flight.distanceM = x;
+  flight.heightM = y;
+  flight.gradient = p;
+  flight.paceSPerM = r;
+  flight.timeS = t;
 }
 
 /** Advances the flight to a distance and gives its height there: −∞ if it never arrives. */
 export function flyTo(flight: Flight, distanceM: number): number {
-  while (flight.distanceM < distanceM) {
-    if (flight.gradient < STALL_GRADIENT) return -Infinity;
-    step(flight, distanceM);
-  }
-  return flight.heightM;
+  advance(flight, distanceM, NO_FLOOR);
+  return flight.distanceM === distanceM ? flight.heightM : -Infinity;
 }
 
 /** Advances the flight to where it comes back down to the nock-to-target line. */
 export function flyToLanding(flight: Flight): number {
-  while (flight.heightM >= 0) {
-    if (flight.gradient < STALL_GRADIENT) return flight.distanceM;
-    step(flight, Infinity);
-  }
+  advance(flight, Infinity, 0);
+  if (flight.heightM >= 0) return flight.distanceM;
   // Newton's method walks back from the overshoot.
-  for (let i = 0; i < 4; i++) step(flight, flight.distanceM - flight.heightM / flight.gradient);
+  for (let i = 0; i < 4; i++) flyTo(flight, flight.distanceM - flight.heightM / flight.gradient);
   return flight.distanceM;
 }
 

@@ -2,8 +2,8 @@ import { goldenSectionMinimum } from './golden-section';
 import { createSightCurve, type Bow } from './sight';
 
 const TURN_ROUND_SEARCH_M = { nearest: 1, farthest: 40, tolerance: 0.002 };
-/** Straight lines between nodes this close stay within 0.01 mm of an ordinary bow's curve. */
-const NODE_SPACING_M = 0.25;
+/** Straight lines between nodes 1.5% apart stay within 0.01 mm of an ordinary bow's curve. */
+const NODE_RATIO = 1.015;
 const FARTHEST_LEVEL_DISTANCE_M = 150;
 
 export interface LevelDistances {
@@ -26,14 +26,16 @@ export function createLevelDistances(bow: Bow): LevelDistances {
     tolerance,
   );
   const turnRoundOffsetM = curve(turnRoundM) ?? Infinity;
-  const nodes = [turnRoundOffsetM];
+  const offsetsM = [turnRoundOffsetM];
+  const distancesM = [turnRoundM];
 
   function extendPast(offsetM: number): boolean {
-    while (nodes[nodes.length - 1]! <= offsetM) {
-      const nextM = turnRoundM + nodes.length * NODE_SPACING_M;
+    while (offsetsM[offsetsM.length - 1]! <= offsetM) {
+      const nextM = distancesM[distancesM.length - 1]! * NODE_RATIO;
       const next = nextM > FARTHEST_LEVEL_DISTANCE_M ? null : curve(nextM);
       if (next === null) return false;
-      nodes.push(next);
+      offsetsM.push(next);
+      distancesM.push(nextM);
     }
     return true;
   }
@@ -41,14 +43,14 @@ export function createLevelDistances(bow: Bow): LevelDistances {
   function distanceM(offsetM: number): number | null {
     if (offsetM < turnRoundOffsetM || !extendPast(offsetM)) return null;
     let below = 0;
-    let above = nodes.length - 1;
+    let above = offsetsM.length - 1;
     while (above - below > 1) {
       const middle = (below + above) >> 1;
-      if (nodes[middle]! <= offsetM) below = middle;
+      if (offsetsM[middle]! <= offsetM) below = middle;
       else above = middle;
     }
-    const fraction = (offsetM - nodes[below]!) / (nodes[above]! - nodes[below]!);
-    return turnRoundM + (below + fraction) * NODE_SPACING_M;
+    const fraction = (offsetM - offsetsM[below]!) / (offsetsM[above]! - offsetsM[below]!);
+    return distancesM[below]! + fraction * (distancesM[above]! - distancesM[below]!);
   }
 
   return { turnRoundM, turnRoundOffsetM, distanceM };

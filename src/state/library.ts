@@ -160,7 +160,9 @@ export class Library {
   private offerUndo(text: string, before: Configuration): void {
     const after = this.get(before.id);
     const heldAfterDeleting = after ? null : this.storedIds().length;
-    this.messages.say(text, () => compareStructural(this.refresh(before.id), after) && (heldAfterDeleting === null || this.storedIds().length <= heldAfterDeleting)
+    this.messages.say(text, () =>
+      compareStructural(this.refresh(before.id), after) &&
+      (heldAfterDeleting === null || this.storedIds().length <= heldAfterDeleting)
         ? this.put(before.id, before)
         : failure('overtaken', 'That cannot be undone: another window has made changes since.'),
     );
