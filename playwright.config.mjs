@@ -16,7 +16,10 @@ export default defineConfig({
     serviceWorkers: 'block',
     launchOptions,
   },
-  projects: [{ name: 'e2e', testDir: 'test/e2e' }],
+  projects: [
+    { name: 'e2e', testDir: 'test/e2e' },
+    { name: 'timing', testDir: 'bench' },
+  ],
   webServer: {
     command: `npx serve --single --no-clipboard --no-request-logging --listen tcp://127.0.0.1:${PORT} dist/web-demo`,
     env: { NO_UPDATE_CHECK: '1' },

@@ -1,7 +1,8 @@
-import type { ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import {
   KeyboardAvoidingView,
   Modal,
+  Platform,
   ScrollView,
   StyleSheet,
   useWindowDimensions,
@@ -21,11 +22,18 @@ interface Props {
   children: ReactNode;
 }
 
+/** A browser's Modal gives the focus back only if no field in it took the focus first. */
+function useFocusReturn(): void {
+  const [opener] = useState(() => (Platform.OS === 'web' ? document.activeElement : null));
+  useEffect(() => () => (opener as HTMLElement | null)?.focus({ preventScroll: true }), [opener]);
+}
+
 /** A sheet from the foot of a phone, or a box in the middle of a large window. Mount it to show it. */
 export function Dialog({ title, onClose, actions, children }: Props) {
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const roomy = useWindowDimensions().width > COLUMN_WIDTH;
+  useFocusReturn();
   return (
     <Modal
       transparent

@@ -18,7 +18,6 @@ export interface InputProps extends Omit<TextInputProps, 'style'> {
   hint?: string;
   error?: string | null;
   /** Controls beside the field. */
-
   after?: ReactNode;
   ref?: Ref<TextInput>;
 }
@@ -29,7 +28,6 @@ export function Input({
   hidesUnit,
   hint,
   error,
-
   after,
   onFocus,
   onBlur,
@@ -73,6 +71,8 @@ export function Input({
             autoCorrect={false}
             {...described}
             {...props}
+            // Browsers and Android select a moment late, which would swallow the first digit typed.
+            selectTextOnFocus={props.selectTextOnFocus && props.value !== '' && !focused}
             onFocus={(event) => {
               setFocused(true);
               onFocus?.(event);

@@ -15,6 +15,9 @@ export function driver(page) {
     },
     choose: (name) => app.tap(name, 'radio'),
     type: (name, text) => app.field(name).fill(`${text}`),
+    async fill(fields) {
+      for (const [name, text] of Object.entries(fields)) await app.type(name, text);
+    },
     /** Opens the app with these texts in its storage. */
     async open(path = '/', stored = {}) {
       await page.goto('/manifest.json');

@@ -1,4 +1,4 @@
-import { decodePDFRawStream, PDFDocument } from '@cantoo/pdf-lib';
+import { decodePDFRawStream, PDFArray, PDFDocument } from '@cantoo/pdf-lib';
 
 const MM_PER_POINT = 25.4 / 72;
 
@@ -15,7 +15,8 @@ const multiplied = ([a, b, c, d, e, f], [g, h, i, j, k, l]) => [
 export async function pdfPages(bytes) {
   const pdf = await PDFDocument.load(bytes);
   return pdf.getPages().map((page) => {
-    const contents = page.node.Contents().asArray();
+    const streams = page.node.Contents();
+    const contents = streams instanceof PDFArray ? streams.asArray() : [streams];
     const source = contents
       .map((ref) =>
         Buffer.from(decodePDFRawStream(pdf.context.lookup(ref)).decode()).toString('latin1'),

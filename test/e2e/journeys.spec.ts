@@ -1,0 +1,176 @@
+/** New users, from an empty install. Their true marks come from the reference solver. */
+import { expect, test } from '@playwright/test';
+
+import { firstTape, pdfPages } from '../support/pdf-lines';
+import { record, storedTexts, trueMarks } from '../support/records';
+import { bluePixels, driver } from './driver';
+
+const MOST_TAPS = 12;
+const truth = (bow, distance, shift, slopeDeg) =>
+  trueMarks(bow, [distance], shift, slopeDeg)[0].scaleValue;
+
+async function pickSight(app, name) {
+  await app.tap('Create');
+  await app.tap('Describe the sight');
+  await app.tap('Find my sight');
+  await app.tap(name);
+}
+
+/** Fit Velocity also adds the mark that is being typed. */
+async function fitTwoMarks(app, [near, far]) {
+  await app.tap('Shot-in Marks');
+  await app.fill(near);
+  await app.tap('Add mark');
+  await app.fill(far);
+  await app.tap('Fit Velocity');
+  await app.tap('Accept');
+}
+
+test('the main job gives a fitted, anchored list that survives a reload', async ({ page }) => {
+  const bow = record({ sight: { unitsPerTravel: 60 }, arrow: { velocityFps: 255 } });
+  const app = driver(page);
+  await app.open();
+  await app.tap('Create');
+  await fitTwoMarks(
+    app,
+    [20, 60].map((at) => ({ Distance: at, 'Sight reading': truth(bow, at, 5).toFixed(2) })),
+  );
+  expect(await app.mark('45 yd')).toBe(truth(bow, 45, 5).toFixed(1));
+
+  await app.tap(/^30 yd:/);
+  await app.type('Sight reading', truth(bow, 30, 7).toFixed(2));
+  await app.tap('Set anchor');
+  await page.reload();
+  expect(await app.mark('45 yd')).toBe(truth(bow, 45, 7).toFixed(1));
+  await expect(app.button(/^30 yd:.*anchor/)).toBeVisible();
+});
+
+test.describe('a recurve archer', () => {
+  test.use({ locale: 'de-DE' });
+
+  test('has a falling centimetre scale, metres and decimal commas', async ({ page }) => {
+    const bow = record({
+      sight: { unitsPerTravel: 15, travelMm: 150, direction: 'down', eyeToSightMm: 880 },
+      arrow: { velocityFps: 195, distanceUnit: 'm' },
+    });
+    const app = driver(page);
+    await app.open();
+    await app.choose('Metres');
+    await pickSight(app, /^Centimetre/);
+    await app.choose('Numbers fall with distance');
+    await app.type('Eye to sight', 880);
+    await app.tap('Save');
+    await fitTwoMarks(
+      app,
+      [18, 70].map((at) => ({
+        Distance: at,
+        'Sight reading': truth(bow, at, 14).toFixed(2).replace('.', ','),
+      })),
+    );
+    expect(Number(await app.mark('50 m'))).toBeCloseTo(truth(bow, 50, 14), 1);
+    expect(app.taps).toBeLessThanOrEqual(MOST_TAPS);
+  });
+});
+
+test('a compound archer sights in by clicks, and shoots a field round', async ({ page }) => {
+  const bow = record({
+    sight: { unitsPerTravel: 32, travelMm: 25.4 },
+    arrow: { velocityFps: 291 },
+  });
+  const trueClicks = (distance, slopeDeg) => 20 * truth(bow, distance, 3, slopeDeg);
+  const app = driver(page);
+  await app.open();
+  await pickSight(app, /^Axcel/);
+  await app.tap('Save');
+  await fitTwoMarks(
+    app,
+    [20, 60].map((at) => {
+      const clicks = Math.round(trueClicks(at));
+      return { Distance: at, Turns: Math.floor(clicks / 20), Clicks: clicks % 20 };
+    }),
+  );
+  expect(app.taps).toBeLessThanOrEqual(MOST_TAPS);
+
+  await app.tap(/^Distances:/);
+  await app.tap(/^IFAA field/);
+  await expect(app.button(/^20 ft:.*shoots as/)).toBeVisible();
+  await page.goto('/');
+  await app.tap('Shoot My bow');
+  for (const [target, yards, slopeDeg] of [
+    ['35 ft', 35 / 3, 0],
+    ['25 yd', 25, 18],
+    ['55 yd', 55, -31],
+    ['80 yd', 80, 7],
+  ]) {
+    await app.tap(target);
+    await app.type('Slope', slopeDeg);
+    const spoken = await page.getByRole('status', { name: /^Mark / }).getAttribute('aria-label');
+    const [turns, clicks] = spoken.match(/\d+/g).map(Number);
+    // Half a click each from the two marks and from the readout.
+    expect(Math.abs(turns * 20 + clicks - trueClicks(yards, slopeDeg))).toBeLessThan(1.5);
+  }
+});
+
+test('a bowhunter finds a dial’s ratio, buys printing and saves a tape', async ({ page }) => {
+  const ratio = 2.4;
+  const bow = record({
+    sight: { unitsPerTravel: 60 },
+    arrow: { massGrains: 480, velocityFps: 268 },
+  });
+  const gapMm = (near, far) => ratio * (truth(bow, far) - truth(bow, near));
+  const app = driver(page);
+  await app.open();
+  await pickSight(app, /^Dial sight/);
+  await app.tap('Save');
+  await app.tap(/^Arrow/);
+  await app.fill({ 'Arrow mass': 480, 'Launch velocity': 268 });
+  await app.tap('Save');
+  await app.tap(/^Print Tape/);
+  await app.tap(/^Buy.*[Tt]ape/);
+  await app.tap('Find the ratio');
+  await app.type('Gap between them', gapMm(20, 60).toFixed(2));
+  await app.tap('Save');
+
+  const { bytes } = await app.download('Save PDF');
+  // The last tick is the list's farthest distance, 80 yd.
+  const ticksMm = firstTape((await pdfPages(bytes))[0]).ticksMm.sort((a, b) => b - a);
+  expect(ticksMm[0] - ticksMm[50]).toBeCloseTo(gapMm(30, 80), 1);
+});
+
+test('a chart bought in the demo store is drawn, and stays unlocked', async ({ page }) => {
+  const app = driver(page);
+  await app.open('/configuration/bow/chart', storedTexts([record()]));
+  await expect(app.text('Demo store: nothing is charged.')).toBeVisible();
+  await app.tap(/^Buy.*Trajectory/);
+  await expect.poll(() => bluePixels(page)).toBeGreaterThan(300);
+  await page.reload();
+  await expect.poll(() => bluePixels(page)).toBeGreaterThan(300);
+});
+
+test('the main job can be done by keyboard alone', async ({ page }) => {
+  const { keyboard } = page;
+  async function tabTo(control) {
+    await control.waitFor();
+    for (let presses = 0; presses < 40; presses++) {
+      if (await control.evaluate((element) => element === document.activeElement)) return;
+      await keyboard.press('Tab');
+    }
+    throw new Error(`Tab never reaches ${control}.`);
+  }
+  const app = driver(page);
+  const press = (name) => tabTo(app.button(name)).then(() => keyboard.press('Enter'));
+  await app.open();
+  await tabTo(page.getByRole('radio', { name: 'Metres' }));
+  await keyboard.press('Space');
+  await press('Create');
+  await press('Shot-in Marks');
+  await tabTo(app.field('Distance'));
+  await keyboard.type('20\n14\n60\n36\n');
+  await press('Fit Velocity');
+  await press('Accept');
+  await press(/^60 m: 36.0/);
+  await expect(app.field('Sight reading')).toBeFocused();
+  await keyboard.press('Escape');
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await expect(app.button(/^60 m:/)).toBeFocused();
+});
