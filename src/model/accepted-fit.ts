@@ -1,14 +1,14 @@
 /** The life of a fit once it is accepted: current, out of date, undone. */
 import hash from '@emotion/hash';
 
-import { enabledMarks, type Configuration, type Entered } from './configuration';
+import { enabledMarks, type Configuration, type Entered, type FitBasis } from './configuration';
 import { unitsPerM } from './scale';
 import { toMetres } from './units';
 
 export type FitStatus = 'none' | 'current' | 'out-of-date';
 
 /** Stored with the fit, so a change here marks every stored fit as out of date. */
-function fingerprint(configuration: Configuration): string {
+function fingerprint(configuration: FitBasis): string {
   const { sight, arrow } = configuration;
   const marks = enabledMarks(configuration).map((mark) => `${toMetres(mark)}=${mark.scaleValue}`);
   const geometry = [unitsPerM(sight).toPrecision(10), sight.eyeToSightMm, sight.peepAboveNockMm];
@@ -16,17 +16,17 @@ function fingerprint(configuration: Configuration): string {
   return hash([...geometry, ...flight, ...marks.sort()].join());
 }
 
-export function fitStatus(configuration: Configuration): FitStatus {
+export function fitStatus(configuration: FitBasis): FitStatus {
   if (!configuration.fit) return 'none';
   return configuration.fit.basis === fingerprint(configuration) ? 'current' : 'out-of-date';
 }
 
-export function valuesOf({ sight, arrow }: Configuration): Entered {
+export function valuesOf({ sight, arrow }: FitBasis): Entered {
   const { velocityFps, dragFactor } = arrow;
   return { velocityFps, dragFactor, peepAboveNockMm: sight.peepAboveNockMm };
 }
 
-export const enteredValues = (configuration: Configuration) =>
+export const enteredValues = (configuration: FitBasis) =>
   configuration.fit?.entered ?? valuesOf(configuration);
 
 export function withValues(configuration: Configuration, values: Entered): Configuration {

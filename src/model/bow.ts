@@ -25,7 +25,10 @@ export const densityOf = (air: Air) => airDensityKgPerM3(air.altitudeM, air.temp
 export const todaysAir = ({ air }: Configuration) => (air?.on ? air.today : null);
 
 /** The bow in some day's air; with null, in the air that its marks were shot in. */
-export function bowIn(configuration: Configuration, air: Air | null): Bow {
+export function bowIn(
+  configuration: Pick<Configuration, 'sight' | 'arrow' | 'air'>,
+  air: Air | null,
+): Bow {
   const { sight, arrow } = configuration;
   const marksAir = configuration.air?.marks;
   const densityRatio = air && marksAir ? densityOf(air) / densityOf(marksAir) : 1;

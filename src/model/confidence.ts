@@ -3,7 +3,7 @@ import { assess, type Uncertainty } from '@/engine/uncertainty';
 
 import { fitStatus } from './accepted-fit';
 import { bowIn, observationOf } from './bow';
-import { enabledMarks, type Configuration } from './configuration';
+import { enabledMarks, type Configuration, type FitBasis } from './configuration';
 import { priorOf } from './fitting';
 import { distanceLimits } from './limits';
 import { markList } from './mark-list';
@@ -19,13 +19,13 @@ const PICTURE_POINTS = 48;
 /** Marks that scatter by more than this deserve a second look. */
 export const COARSE_NOISE_MM = 1.5;
 
-/** Null unless a fit is in force. It does not depend on the anchor. */
-export function uncertaintyOf(configuration: Configuration): Uncertainty | null {
+/** Null unless a fit is in force.  */
+export function uncertaintyOf(configuration: FitBasis): Uncertainty | null {
   if (fitStatus(configuration) !== 'current') return null;
   const observations = enabledMarks(configuration).map((mark) =>
     observationOf(mark, configuration.sight),
   );
-  return assess(bowIn(configuration, null), observations, priorOf(configuration));
+  return assess(bowIn({ ...configuration, air: null }, null), observations, priorOf(configuration));
 }
 
 /** Half the width of the band that holds the true mark nine times in ten. */

@@ -143,6 +143,9 @@ export interface Configuration {
   room: Distance | null;
 }
 
+/** The part of a configuration that a fit is made from. */
+export type FitBasis = Pick<Configuration, 'sight' | 'arrow' | 'marks' | 'fit'>;
+
 /** Whatever gives new records their identity and their date. */
 export interface Stamps {
   newId(): string;
@@ -188,4 +191,4 @@ export function newConfiguration(name: string, unit: ListUnit, stamps: Stamps): 
   };
 }
 
-export const enabledMarks = ({ marks }: Configuration) => marks.filter((mark) => mark.enabled);
+export const enabledMarks = ({ marks }: FitBasis) => marks.filter((mark) => mark.enabled);

@@ -8,6 +8,7 @@ import {
   enabledMarks,
   type Configuration,
   type Entered,
+  type FitBasis,
   type ShotInMark,
 } from './configuration';
 import { limits, type Limit } from './limits';
@@ -50,7 +51,7 @@ type Refusal = FitRefusal | 'too-few' | 'one-distance' | 'too-close';
 
 export type FitOutcome = Fit | (Failure<Refusal> & { suspect: SuspectMark | null });
 
-export function priorOf(configuration: Configuration): Prior {
+export function priorOf(configuration: FitBasis): Prior {
   const { dragFactor, peepAboveNockMm } = enteredValues(configuration);
   const { massGrains } = configuration.arrow;
   // An entry of little or no drag is no more certain than the default.

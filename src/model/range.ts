@@ -38,7 +38,7 @@ export function listedDistances({ round, ownDistances, range, arrow }: Configura
   return findRound(round)?.distances ?? rangeDistances(range, arrow.distanceUnit);
 }
 
-export function listingName({ round }: Configuration): string {
+export function listingName(round: Configuration['round']): string {
   return round === OWN_DISTANCES
     ? 'My own distances'
     : (findRound(round)?.name ?? 'Distance range');

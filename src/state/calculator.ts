@@ -1,4 +1,4 @@
-import { computed, computedStruct, makeObservable } from 'mobx';
+import { compareStructural, computed, computedStruct, makeObservable } from 'mobx';
 
 import { fitStatus } from '@/model/accepted-fit';
 import { mayFit, mayUse, type Access } from '@/model/access';
@@ -27,14 +27,16 @@ export class Calculator {
     private readonly decimals: () => Decimals,
     private readonly access: Access,
   ) {
-    makeObservable<this, 'unanchored'>(this, {
+    makeObservable(this, {
       configuration: computed,
       bow: computedStruct,
       distances: computedStruct,
-      unanchored: computedStruct,
+
       solved: computed,
       placement: computed,
       list: computed,
+      rows: computed,
+      rowCount: computed,
       level: computed,
       uncertainty: computed,
       cutChart: computed,
@@ -46,6 +48,12 @@ export class Calculator {
 
   get configuration() {
     return this.source();
+  }
+
+  /** Some of the configuration's fields. Whatever reads them runs again only when they change. */
+  pick<Key extends keyof Configuration>(...keys: Key[]) {
+    const picked = () => Object.fromEntries(keys.map((key) => [key, this.configuration[key]]));
+    return computed(picked, { equals: compareStructural }).get() as Pick<Configuration, Key>;
   }
 
   get bow() {
@@ -70,12 +78,20 @@ export class Calculator {
     return success({ placement, rows: placeRows(this.solved, placement) });
   }
 
+  get rows() {
+    return this.list.ok ? this.list.value.rows : [];
+  }
+
+  get rowCount() {
+    return this.rows.length;
+  }
+
   get level() {
     return createLevelDistances(this.bow);
   }
 
   get uncertainty() {
-    return uncertaintyOf(this.unanchored);
+    return uncertaintyOf(this.pick('sight', 'arrow', 'marks', 'fit'));
   }
 
   get cutChart() {
@@ -87,7 +103,7 @@ export class Calculator {
   }
 
   get format() {
-    return scaleFormat(this.configuration.sight, this.decimals());
+    return scaleFormat(this.pick('sight').sight, this.decimals());
   }
 
   get fit() {
@@ -97,9 +113,5 @@ export class Calculator {
 
   trajectory(target: Distance) {
     return mayUse(this.access, 'chart') ? trajectoryTo(this.configuration, target) : null;
-  }
-
-  private get unanchored(): Configuration {
-    return { ...this.configuration, anchor: null, name: '', updatedAt: '' };
   }
 }

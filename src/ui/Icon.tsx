@@ -33,6 +33,7 @@ import TriangleRight from 'lucide-react-native/icons/triangle-right';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import Wind from 'lucide-react-native/icons/wind';
 import X from 'lucide-react-native/icons/x';
+import { memo } from 'react';
 
 import type { Tone } from './Text';
 import { useColors } from './theme';
@@ -76,7 +77,7 @@ const ICONS = {
 
 export type IconName = keyof typeof ICONS;
 
-export function Icon({
+export const Icon = memo(function Icon({
   name,
   tone = 'tint',
   size = 22,
@@ -87,4 +88,4 @@ export function Icon({
 }) {
   const Glyph = ICONS[name];
   return <Glyph aria-hidden color={useColors()[tone]} size={size} style={{ flexShrink: 0 }} />;
-}
+});

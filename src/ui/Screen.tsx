@@ -1,9 +1,8 @@
-import type { ReactElement, ReactNode, Ref } from 'react';
-import { KeyboardAvoidingView, ScrollView, SectionList, StyleSheet, View } from 'react-native';
+import type { ReactNode, Ref } from 'react';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ButtonRow, IconButton } from './Button';
-import { GroupedItem } from './Section';
 import { Text } from './Text';
 import { COLUMN_WIDTH, space, useColors } from './theme';
 
@@ -99,59 +98,10 @@ export function Scroll({ fills, ref, children }: ScrollProps) {
       ref={ref}
       tabIndex={0}
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={[
-        styles.column,
-        styles.content,
-        styles.spaced,
-        fills && styles.stretched,
-      ]}
+      contentContainerStyle={[pageContent, styles.spaced, fills && styles.stretched]}
     >
       {children}
     </ScrollView>
-  );
-}
-
-interface ListProps<Item> {
-  items: readonly Item[];
-  keyOf(item: Item, index: number): string;
-  renderItem(item: Item, index: number): ReactElement;
-  header?: ReactNode;
-  /** Stays in view above the rows. */
-  columnHeads?: ReactNode;
-  footer?: ReactNode;
-}
-
-/** A group of rows of which only those near the screen are drawn. */
-export function List<Item>({
-  items,
-  keyOf,
-  renderItem,
-  header,
-  columnHeads,
-  footer,
-}: ListProps<Item>) {
-  const colors = useColors();
-  return (
-    <SectionList
-      sections={[{ data: items }]}
-      keyExtractor={keyOf}
-      renderItem={({ item, index }) => (
-        <GroupedItem index={index} count={items.length}>
-          {renderItem(item, index)}
-        </GroupedItem>
-      )}
-      renderSectionHeader={() => (
-        <View style={{ backgroundColor: colors.ground }}>{columnHeads}</View>
-      )}
-      stickySectionHeadersEnabled={Boolean(columnHeads)}
-      ListHeaderComponent={header ? <View style={styles.listHeader}>{header}</View> : null}
-      ListFooterComponent={footer ? <View style={styles.listFooter}>{footer}</View> : null}
-      initialNumToRender={16}
-      windowSize={3}
-      tabIndex={0}
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={[styles.column, styles.content]}
-    />
   );
 }
 
@@ -167,8 +117,9 @@ const styles = StyleSheet.create({
   content: { padding: space.l },
   spaced: { gap: 20 },
   stretched: { flexGrow: 1, gap: space.s },
-  listHeader: { gap: space.m, paddingBottom: space.m },
-  listFooter: { gap: space.m, paddingTop: space.m },
   footer: { borderTopWidth: StyleSheet.hairlineWidth },
   actions: { paddingHorizontal: space.l, paddingVertical: space.m },
 });
+
+/** The padded column that a screen's content scrolls in. */
+export const pageContent = [styles.column, styles.content];

@@ -40,31 +40,6 @@ export function Section({ title, footer, rows, children }: Props) {
   );
 }
 
-/** One row of a virtualised list, drawn as part of a group. */
-export function GroupedItem({
-  index,
-  count,
-  children,
-}: {
-  index: number;
-  count: number;
-  children: ReactNode;
-}) {
-  const colors = useColors();
-  return (
-    <View
-      style={[
-        styles.item,
-        { backgroundColor: colors.surface, borderColor: colors.separator },
-        index === 0 ? styles.first : styles.ruled,
-        index === count - 1 && styles.last,
-      ]}
-    >
-      {children}
-    </View>
-  );
-}
-
 /** Fields side by side for as long as each keeps `minWidth`, which grows with the text. */
 export function Columns({ minWidth = 120, children }: { minWidth?: number; children: ReactNode }) {
   const flexBasis = minWidth * useTextScale();
@@ -84,9 +59,6 @@ const styles = StyleSheet.create({
   group: { borderRadius: radius.group, overflow: 'hidden' },
   padded: { padding: space.l, gap: space.l },
   ruled: { borderTopWidth: StyleSheet.hairlineWidth },
-  item: { overflow: 'hidden' },
-  first: { borderTopLeftRadius: radius.group, borderTopRightRadius: radius.group },
-  last: { borderBottomLeftRadius: radius.group, borderBottomRightRadius: radius.group },
   columns: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-end', gap: space.m },
   column: { flexGrow: 1, flexShrink: 1 },
 });

@@ -1,7 +1,8 @@
+import { memo } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
 
 import { fontSize } from './text-scale';
-import { useColors } from './theme';
+import { themed } from './theme';
 
 export const typeStyles = StyleSheet.create({
   mark: { fontSize: fontSize(30), fontWeight: '700', fontVariant: ['tabular-nums'] },
@@ -14,7 +15,12 @@ export const typeStyles = StyleSheet.create({
   caption: { fontSize: fontSize(13) },
 });
 
-export type Tone = 'text' | 'secondary' | 'tint' | 'onTint' | 'danger' | 'caution' | 'good';
+const TONES = ['text', 'secondary', 'tint', 'onTint', 'danger', 'caution', 'good'] as const;
+export type Tone = (typeof TONES)[number];
+
+const useToneStyles = themed((colors) =>
+  StyleSheet.create(Object.fromEntries(TONES.map((tone) => [tone, { color: colors[tone] }]))),
+);
 
 interface Props extends TextProps {
   variant?: keyof typeof typeStyles;
@@ -23,16 +29,22 @@ interface Props extends TextProps {
   heading?: 1 | 2;
 }
 
-export function Text({ variant = 'body', tone = 'text', heading, style, ...props }: Props) {
-  const colors = useColors();
+export const Text = memo(function Text({
+  variant = 'body',
+  tone = 'text',
+  heading,
+  style,
+  ...props
+}: Props) {
+  const toneStyles = useToneStyles();
   const role = heading && ({ role: 'heading', 'aria-level': heading } as const);
   return (
     <NativeText
       {...role}
       {...props}
-      style={[styles.shrinks, typeStyles[variant], { color: colors[tone] }, style]}
+      style={[styles.shrinks, typeStyles[variant], toneStyles[tone], style]}
     />
   );
-}
+});
 
 const styles = StyleSheet.create({ shrinks: { flexShrink: 1, minWidth: 0 } });

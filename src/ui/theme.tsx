@@ -72,3 +72,11 @@ export function ThemeProvider({
 export const useIsDark = () => useContext(DarkContext);
 
 export const useColors = (): Colors => (useIsDark() ? dark : light);
+
+/** A hook for styles made once for each theme. In a browser they cost far less than inline ones. */
+export function themed<Styles>(create: (colors: Colors) => Styles): () => Styles {
+  const [inLight, inDark] = [create(light), create(dark)];
+  return function useThemed() {
+    return useIsDark() ? inDark : inLight;
+  };
+}

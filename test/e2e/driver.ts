@@ -1,5 +1,5 @@
 /** Drives the web build by what an archer sees: roles, labels and text. */
-export function driver(page) {
+export function driver(page, { pressMs = 0 } = {}) {
   const shown = (locator) => locator.filter({ visible: true });
   // An open dialog comes last in the document.
   const byRole = (role, name) =>
@@ -11,7 +11,7 @@ export function driver(page) {
     text: (text) => shown(page.getByText(text, { exact: typeof text === 'string' })).first(),
     async tap(name, role = 'button') {
       app.taps++;
-      await byRole(role, name).click();
+      await byRole(role, name).click({ delay: pressMs });
     },
     choose: (name) => app.tap(name, 'radio'),
     type: (name, text) => app.field(name).fill(`${text}`),

@@ -108,7 +108,7 @@ function onPages(title: string, cards: Shape[][], { paper }: CardOptions): Resul
 }
 
 const commonNotes = (configuration: Configuration, placement: Placement, options: CardOptions) => [
-  `${listingName(configuration)} · ${formatDate(options.printedAt)}`,
+  `${listingName(configuration.round)} · ${formatDate(options.printedAt)}`,
   ...listCaveats(configuration, placement),
 ];
 

@@ -8,7 +8,7 @@ import { Button } from '@/ui/Button';
 import { Choice } from '@/ui/Choice';
 import { Notice } from '@/ui/Notice';
 import { Row } from '@/ui/Row';
-import { List } from '@/ui/Screen';
+import { List } from '@/ui/List';
 import { Section } from '@/ui/Section';
 import { Toggle } from '@/ui/Toggle';
 

@@ -18,13 +18,13 @@ const LISTINGS = [null, OWN_DISTANCES, ...ROUNDS.map(({ id }) => id)];
 
 /** Which distances are listed: the range, a named round, or the archer's own. */
 export const ListingPicker = observer(function ListingPicker({ calculator }: CalculatorProps) {
-  const { configuration } = calculator;
+  const chosen = calculator.pick('round', 'ownDistances', 'arrow');
   const edit = useEdit(calculator);
   const [shown, setShown] = useState<'rounds' | 'own' | null>(null);
   const close = () => setShown(null);
 
   function span(round: string | null) {
-    const distances = listedDistances({ ...configuration, round });
+    const distances = listedDistances({ ...calculator.configuration, round });
     const [first] = distances;
     return first
       ? `${formatDistance(first)} to ${formatDistance(distances[distances.length - 1]!)}`
@@ -41,8 +41,8 @@ export const ListingPicker = observer(function ListingPicker({ calculator }: Cal
       <Section rows>
         <Row
           icon="list"
-          title={listingName(configuration)}
-          label={`Distances: ${listingName(configuration)}`}
+          title={listingName(chosen.round)}
+          label={`Distances: ${listingName(chosen.round)}`}
           onPress={() => setShown('rounds')}
         />
       </Section>
@@ -55,8 +55,8 @@ export const ListingPicker = observer(function ListingPicker({ calculator }: Cal
           {shown === 'own' ? (
             <DistanceList
               label="Distance"
-              distances={configuration.ownDistances}
-              unit={configuration.arrow.distanceUnit}
+              distances={chosen.ownDistances}
+              unit={chosen.arrow.distanceUnit}
               max={MAX_ROWS}
               onChange={(change) =>
                 edit((current) => ({ ...current, ownDistances: change(current.ownDistances) }))
@@ -67,9 +67,9 @@ export const ListingPicker = observer(function ListingPicker({ calculator }: Cal
               {LISTINGS.map((round) => (
                 <Row
                   key={round}
-                  title={listingName({ ...configuration, round })}
+                  title={listingName(round)}
                   detail={span(round)}
-                  endIcon={round === configuration.round ? 'check' : null}
+                  endIcon={round === chosen.round ? 'check' : null}
                   onPress={() => choose(round)}
                 />
               ))}

@@ -1,4 +1,5 @@
 import { useLocalSearchParams } from 'expo-router';
+import { computed } from 'mobx';
 import { observer } from 'mobx-react-lite';
 import type { FunctionComponent } from 'react';
 
@@ -21,9 +22,13 @@ export function configurationScreen(
   return observer(function ConfigurationScreen() {
     const { id } = useLocalSearchParams<{ id: string }>();
     const { library, entitlements, calculatorFor } = useStores();
-    const configuration = library.get(id);
-    if (!configuration) return <NotFoundScreen />;
+    // One calculator lasts through every edit, so an edit does not draw this wrapper again.
+    const calculator = computed(() => {
+      const configuration = library.get(id);
+      return configuration && calculatorFor(configuration);
+    }).get();
+    if (!calculator) return <NotFoundScreen />;
     if (feature && !mayUse(entitlements, feature)) return <Premium wanted={feature} />;
-    return <Content key={id} calculator={calculatorFor(configuration)} />;
+    return <Content key={id} calculator={calculator} />;
   });
 }

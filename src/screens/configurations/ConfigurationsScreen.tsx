@@ -9,7 +9,7 @@ import { formatMeasure, MEASURES } from '@/model/units';
 import { Button, IconButton } from '@/ui/Button';
 import { Input } from '@/ui/Input';
 import { Row } from '@/ui/Row';
-import { List } from '@/ui/Screen';
+import { List } from '@/ui/List';
 
 import { Caption } from '../common/Caption';
 import { open, succeeded } from '../common/navigation';

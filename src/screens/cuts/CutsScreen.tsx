@@ -8,7 +8,7 @@ import { inGroupsOf } from '@/formats/print/sheet';
 import { formatDistance } from '@/model/units';
 import { Button } from '@/ui/Button';
 import { Choice } from '@/ui/Choice';
-import { List } from '@/ui/Screen';
+import { List } from '@/ui/List';
 import { Text } from '@/ui/Text';
 import { useTextScale } from '@/ui/text-scale';
 import { COLUMN_WIDTH, space } from '@/ui/theme';
@@ -110,7 +110,6 @@ const Cuts = observer(function Cuts({ calculator }: CalculatorProps) {
     >
       <List
         items={placement.ok ? cutChart.distances : []}
-        keyOf={(_, index) => `${index}`}
         header={header}
         columnHeads={<Cells head cells={heads} />}
         footer={

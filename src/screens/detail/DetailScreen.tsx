@@ -26,7 +26,13 @@ import { RenameDialog } from './RenameDialog';
 const MARKS_NAMED = 4;
 
 const Setup = observer(function Setup({ calculator }: CalculatorProps) {
-  const { id, sight, arrow, marks, anchor } = calculator.configuration;
+  const { id, sight, arrow, marks, anchor } = calculator.pick(
+    'id',
+    'sight',
+    'arrow',
+    'marks',
+    'anchor',
+  );
   const { lengthUnit, speedUnit } = useStores().settings.values;
   const { value } = calculator.format;
   const length = (mm: number) =>
@@ -81,7 +87,7 @@ const Setup = observer(function Setup({ calculator }: CalculatorProps) {
 
 const Tools = observer(function Tools({ calculator }: CalculatorProps) {
   const { entitlements } = useStores();
-  const { id, air, arrow } = calculator.configuration;
+  const { id, air, arrow } = calculator.pick('id', 'air', 'arrow');
   function tool(part: Part, icon: IconName, title: string, detail: string, feature?: Feature) {
     const locked = feature && !mayUse(entitlements, feature);
     return (
@@ -121,7 +127,7 @@ const Tools = observer(function Tools({ calculator }: CalculatorProps) {
 const Detail = observer(function Detail({ calculator }: CalculatorProps) {
   const [renaming, setRenaming] = useState(false);
   const wide = useWindowDimensions().width >= WIDE_FROM;
-  const { id, name, arrow } = calculator.configuration;
+  const { id, name, arrow } = calculator.pick('id', 'name', 'arrow');
   const fitted = arrow.velocitySource === 'fitted';
   const actions = (
     <>

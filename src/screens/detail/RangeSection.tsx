@@ -1,3 +1,4 @@
+import { computed } from 'mobx';
 import { observer } from 'mobx-react-lite';
 import { useState } from 'react';
 
@@ -32,24 +33,33 @@ function rangeForm(calculator: Calculator) {
   });
 }
 
+type RangeForm = ReturnType<typeof rangeForm>;
+
+function typedRange(form: RangeForm) {
+  const [start, end, step] = [form.start.distance, form.end.distance, form.step.distance];
+  return start && end && step && { start, end, step };
+}
+
+const RangeProblem = observer(function RangeProblem({ form }: { form: RangeForm }) {
+  const range = typedRange(form);
+  const problem = range && rangeProblem(range);
+  return problem && <Notice kind="error" text={problem} />;
+});
+
 /** Saved as it is typed, whenever it makes a sound range, so that the list follows. */
 export const RangeSection = observer(function RangeSection({ calculator }: CalculatorProps) {
   const edit = useEdit(calculator);
   const [form] = useState(() => rangeForm(calculator));
-  const { id, range, arrow } = calculator.configuration;
+  const { id, arrow } = calculator.pick('id', 'arrow');
   const unit = arrow.distanceUnit;
-
-  function typed() {
-    const [start, end, step] = [form.start.distance, form.end.distance, form.step.distance];
-    return start && end && step && { start, end, step };
-  }
+  const converted = computed(() => isConverted(calculator.configuration.range, unit)).get();
 
   function save(): boolean {
-    const next = typed();
+    const range = typedRange(form);
     return (
-      next !== null &&
-      !rangeProblem(next) &&
-      edit((current) => ({ ...current, range: next, round: null }))
+      range !== null &&
+      !rangeProblem(range) &&
+      edit((current) => ({ ...current, range, round: null }))
     );
   }
 
@@ -57,8 +67,6 @@ export const RangeSection = observer(function RangeSection({ calculator }: Calcu
     if (edit((current) => ({ ...current, range: roundedRange(current.range, unit) }))) form.reset();
   }
 
-  const current = typed();
-  const problem = current && rangeProblem(current);
   const live = { unit, onChangeText: save, onBlur: () => !form.dirty && form.reset() };
   return (
     <Section title="Distance range">
@@ -71,13 +79,13 @@ export const RangeSection = observer(function RangeSection({ calculator }: Calcu
           edit((stored) => withArrow(stored, { ...stored.arrow, distanceUnit }))
         }
       />
-      <Columns minWidth={isConverted(range, unit) ? 120 : 84}>
+      <Columns minWidth={converted ? 120 : 84}>
         <NumberInput label="From" field={form.start} {...live} />
         <NumberInput label="To" field={form.end} {...live} />
         <NumberInput label="Step" field={form.step} {...live} />
       </Columns>
-      {problem && <Notice kind="error" text={problem} />}
-      {isConverted(range, unit) && (
+      <RangeProblem form={form} />
+      {converted && (
         <Button title={`Round to whole ${unit === 'm' ? 'metres' : 'yards'}`} onPress={round} />
       )}
       <Button title="Calculate" onPress={() => isComplete(form) && save() && open(id, 'list')} />

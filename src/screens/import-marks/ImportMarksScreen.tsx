@@ -12,7 +12,7 @@ import { Choice } from '@/ui/Choice';
 import { Input } from '@/ui/Input';
 import { Notice } from '@/ui/Notice';
 import { Row } from '@/ui/Row';
-import { List } from '@/ui/Screen';
+import { List } from '@/ui/List';
 import { Section } from '@/ui/Section';
 import { Toggle } from '@/ui/Toggle';
 
@@ -150,7 +150,6 @@ const ImportMarks = observer(function ImportMarks({ calculator }: CalculatorProp
     >
       <List
         items={marks}
-        keyOf={(_, index) => `${index}`}
         header={header}
         footer={
           titles.length > 0 && <Caption>{`No marks on ${titles.join('; ')}${more}.`}</Caption>

@@ -40,35 +40,40 @@ export const MarkLine = memo(function MarkLine(props: MarkLineProps) {
   const content = (
     <>
       <View style={styles.line}>
-        <View style={styles.pair}>
-          <Text variant="figure">{distance}</Text>
-          {isAnchor && <Icon name="anchor" size={18} />}
-        </View>
-        <View style={[styles.pair, styles.reversed]}>
-          <Text
-            variant={mark === null ? 'body' : 'mark'}
-            tone={mark === null ? 'secondary' : offScale ? 'danger' : 'text'}
-          >
-            {mark ?? OUT_OF_RANGE}
+        <Text variant="figure">{distance}</Text>
+        {isAnchor && <Icon name="anchor" size={18} />}
+        {offScale && (
+          <Text variant="label" tone="danger" style={styles.atEnd}>
+            {OFF_SCALE}
           </Text>
-          {offScale && (
-            <Text variant="label" tone="danger">
-              {OFF_SCALE}
-            </Text>
-          )}
-        </View>
+        )}
+        <Text
+          variant={mark === null ? 'body' : 'mark'}
+          tone={mark === null ? 'secondary' : offScale ? 'danger' : 'text'}
+          style={!offScale && styles.atEnd}
+        >
+          {mark ?? OUT_OF_RANGE}
+        </Text>
       </View>
       {Boolean(notes || bar) && (
         <View style={styles.line}>
-          <Text variant="caption" tone="secondary">
-            {notes}
-          </Text>
-          <View style={[styles.pair, styles.end]}>
-            {wideBar && <Icon name="caution" tone="caution" size={15} />}
-            <Text variant={wideBar ? 'label' : 'caption'} tone={wideBar ? 'caution' : 'secondary'}>
+          {Boolean(notes) && (
+            <Text variant="caption" tone="secondary">
+              {notes}
+            </Text>
+          )}
+          {wideBar ? (
+            <View style={[styles.warning, styles.atEnd]}>
+              <Icon name="caution" tone="caution" size={15} />
+              <Text variant="label" tone="caution">
+                {bar}
+              </Text>
+            </View>
+          ) : (
+            <Text variant="caption" tone="secondary" style={styles.atEnd}>
               {bar}
             </Text>
-          </View>
+          )}
         </View>
       )}
     </>
@@ -87,14 +92,7 @@ export const MarkLine = memo(function MarkLine(props: MarkLineProps) {
 
 const styles = StyleSheet.create({
   row: { justifyContent: 'center', minHeight: 52, paddingHorizontal: space.l, paddingVertical: 6 },
-  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.m },
-  pair: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    columnGap: 6,
-    maxWidth: '100%',
-  },
-  reversed: { flexGrow: 1, flexDirection: 'row-reverse' },
-  end: { flexGrow: 1, justifyContent: 'flex-end' },
+  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.s },
+  atEnd: { marginStart: 'auto' },
+  warning: { flexDirection: 'row', alignItems: 'center', gap: 6, maxWidth: '100%' },
 });

@@ -9,10 +9,20 @@ import { useStores } from '../common/stores';
 import { useEdit } from '../common/use-edit';
 import { MarkTable } from './MarkTable';
 
+const ResetAnchor = observer(function ResetAnchor({ calculator }: CalculatorProps) {
+  const edit = useEdit(calculator);
+  return (
+    <Button
+      title="Reset Anchor"
+      disabled={!calculator.configuration.anchor}
+      onPress={() => edit((current) => ({ ...current, anchor: null }), 'Anchor reset.')}
+    />
+  );
+});
+
 const MarkList = observer(function MarkList({ calculator }: CalculatorProps) {
   const { transfers, messages } = useStores();
-  const edit = useEdit(calculator);
-  const { id, name, anchor } = calculator.configuration;
+  const { id, name } = calculator.pick('id', 'name');
   const tools = (
     <>
       <IconButton
@@ -25,11 +35,7 @@ const MarkList = observer(function MarkList({ calculator }: CalculatorProps) {
   );
   const actions = (
     <>
-      <Button
-        title="Reset Anchor"
-        disabled={!anchor}
-        onPress={() => edit((current) => ({ ...current, anchor: null }), 'Anchor reset.')}
-      />
+      <ResetAnchor calculator={calculator} />
       <Button title="Shoot" icon="shoot" kind="primary" onPress={() => open(id, 'shoot')} />
     </>
   );

@@ -1,5 +1,5 @@
 import { observer } from 'mobx-react-lite';
-import { useState } from 'react';
+import { memo, useCallback, useDeferredValue, useState } from 'react';
 
 import { markText } from '@/formats/list-words';
 import { errorBar } from '@/model/confidence';
@@ -8,7 +8,7 @@ import type { MarkRow } from '@/model/mark-list';
 import { closeRangeTwin } from '@/model/shoots-as';
 import { formatDistance, formatHeight, sameDistance } from '@/model/units';
 import type { Calculator } from '@/state/calculator';
-import { List } from '@/ui/Screen';
+import { List } from '@/ui/List';
 
 import { Caption } from '../common/Caption';
 import type { CalculatorProps } from '../common/configuration-screen';
@@ -43,47 +43,55 @@ function describeRow(calculator: Calculator, row: MarkRow) {
 }
 
 interface LineProps extends CalculatorProps {
-  row: MarkRow;
   index: number;
   onPress(index: number): void;
 }
 
-/** Error bars and close-range twins are worked out only for the rows that are drawn. */
-const Line = observer(function Line({ calculator, row, index, onPress }: LineProps) {
-  return <MarkLine {...describeRow(calculator, row)} index={index} onPress={onPress} />;
+/** Each drawn row follows the list by itself, and only it works out its error bar and its twin. */
+const Line = observer(function Line({ calculator, index, onPress }: LineProps) {
+  const row = calculator.rows[index];
+  return row && <MarkLine {...describeRow(calculator, row)} index={index} onPress={onPress} />;
+});
+
+const Advice = observer(function Advice({ calculator }: CalculatorProps) {
+  const { placement, rowCount, fitStatus } = calculator;
+  if (!placement.ok) return null;
+  if (rowCount === 0) return <Caption>No distances yet. Tap the row above to add some.</Caption>;
+  const bars = fitStatus === 'current' ? ' Nine times in ten the true mark is within the ±.' : '';
+  return <Caption>{`Tap a row to make it the anchor.${bars}`}</Caption>;
+});
+
+type LinesProps = Omit<LineProps, 'index'> & { count: number };
+
+/** Drawn again only when the number of rows changes. */
+const Lines = memo(function Lines({ calculator, count, onPress }: LinesProps) {
+  const renderLine = useCallback(
+    (index: number) => <Line calculator={calculator} index={index} onPress={onPress} />,
+    [calculator, onPress],
+  );
+  return (
+    <List
+      items={Array.from({ length: count }, (_, index) => index)}
+      header={
+        <>
+          <ListingPicker calculator={calculator} />
+          <ListNotices calculator={calculator} />
+        </>
+      }
+      footer={<Advice calculator={calculator} />}
+      renderItem={renderLine}
+    />
+  );
 });
 
 export const MarkTable = observer(function MarkTable({ calculator }: CalculatorProps) {
   const [anchoring, setAnchoring] = useState<number | null>(null);
-  const { list, fitStatus } = calculator;
-  const rows = list.ok ? list.value.rows : [];
-  const anchorRow = anchoring === null ? undefined : rows[anchoring];
-  const bars = fitStatus === 'current' ? ' Nine times in ten the true mark is within the ±.' : '';
-  const header = (
-    <>
-      <ListingPicker calculator={calculator} />
-      <ListNotices calculator={calculator} />
-    </>
-  );
+  // The rows on screen change first; the list's length follows.
+  const count = useDeferredValue(calculator.rowCount);
+  const anchorRow = anchoring === null ? undefined : calculator.rows[anchoring];
   return (
     <>
-      <List
-        items={rows}
-        keyOf={(_, index) => `${index}`}
-        header={header}
-        footer={
-          list.ok && (
-            <Caption>
-              {rows.length > 0
-                ? `Tap a row to make it the anchor.${bars}`
-                : 'No distances yet. Tap the row above to add some.'}
-            </Caption>
-          )
-        }
-        renderItem={(row, index) => (
-          <Line calculator={calculator} row={row} index={index} onPress={setAnchoring} />
-        )}
-      />
+      <Lines calculator={calculator} count={count} onPress={setAnchoring} />
       {anchorRow && (
         <AnchorDialog calculator={calculator} row={anchorRow} onClose={() => setAnchoring(null)} />
       )}

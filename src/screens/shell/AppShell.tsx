@@ -7,6 +7,7 @@ import type { Stores } from '@/state/stores';
 import { ThemeProvider, useColors, useIsDark } from '@/ui/theme';
 
 import { StoresContext } from '../common/stores';
+import { WhileInView } from './WhileInView';
 
 function Navigator() {
   const colors = useColors();
@@ -14,7 +15,9 @@ function Navigator() {
     <>
       <StatusBar style={useIsDark() ? 'light' : 'dark'} />
       <Stack
+        screenLayout={({ children }) => <WhileInView>{children}</WhileInView>}
         screenOptions={{
+          freezeOnBlur: true,
           headerShown: false,
           title: 'Sight Marks',
           contentStyle: { backgroundColor: colors.ground },

@@ -1,0 +1,76 @@
+import { createContext, useCallback, useContext, type ReactElement, type ReactNode } from 'react';
+import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { pageContent } from './Screen';
+import { radius, space, themed } from './theme';
+
+const USUAL_ROW_HEIGHT = 68;
+/** Stands among the items for the column heads, since only an item can stick. */
+const HEADS = Symbol('heads');
+
+/** Not a prop, so that a change in the count does not draw every row's content again. */
+const LastIndex = createContext(0);
+
+function GroupedItem({ index, children }: { index: number; children: ReactNode }) {
+  const { item, first, ruled, last } = useStyles();
+  const isLast = useContext(LastIndex) === index;
+  return <View style={[item, index === 0 ? first : ruled, isLast && last]}>{children}</View>;
+}
+
+interface Props<Item> {
+  items: readonly Item[];
+  /** For items that can change places. */
+  keyOf?(item: Item): string;
+  /** While this function stays the same, a row is drawn again only when its item changes. */
+  renderItem(item: Item, index: number): ReactElement;
+  header?: ReactNode;
+  /** Stays in view above the rows. */
+  columnHeads?: ReactNode;
+  footer?: ReactNode;
+}
+
+/** A group of rows of which only those near the screen are drawn. */
+export function List<Item>({ items, keyOf, renderItem, header, columnHeads, footer }: Props<Item>) {
+  const styles = useStyles();
+  const { height } = useWindowDimensions();
+  const renderCell = useCallback(
+    (cell: { item: Item | typeof HEADS; index: number }) => {
+      if (cell.item === HEADS) return <View style={styles.heads}>{columnHeads}</View>;
+      const index = columnHeads ? cell.index - 1 : cell.index;
+      return <GroupedItem index={index}>{renderItem(cell.item, index)}</GroupedItem>;
+    },
+    [columnHeads, renderItem, styles],
+  );
+  return (
+    <LastIndex value={items.length - 1}>
+      <FlatList<Item | typeof HEADS>
+        // Keeps FlatList from wrapping renderItem afresh on every render.
+        {...{ strictMode: true }}
+        data={columnHeads ? [HEADS, ...items] : items}
+        keyExtractor={(item, index) => (keyOf && item !== HEADS ? keyOf(item) : `${index}`)}
+        renderItem={renderCell}
+        stickyHeaderIndices={columnHeads ? [1] : undefined}
+        ListHeaderComponent={<View style={Boolean(header) && styles.header}>{header}</View>}
+        ListFooterComponent={footer ? <View style={styles.footer}>{footer}</View> : null}
+        initialNumToRender={Math.ceil(height / USUAL_ROW_HEIGHT)}
+        windowSize={2}
+        removeClippedSubviews={false}
+        tabIndex={0}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={pageContent}
+      />
+    </LastIndex>
+  );
+}
+
+const useStyles = themed((colors) =>
+  StyleSheet.create({
+    header: { gap: space.m, paddingBottom: space.m },
+    heads: { backgroundColor: colors.ground },
+    item: { overflow: 'hidden', backgroundColor: colors.surface, borderColor: colors.separator },
+    first: { borderTopLeftRadius: radius.group, borderTopRightRadius: radius.group },
+    ruled: { borderTopWidth: StyleSheet.hairlineWidth },
+    last: { borderBottomLeftRadius: radius.group, borderBottomRightRadius: radius.group },
+    footer: { gap: space.m, paddingTop: space.m },
+  }),
+);
