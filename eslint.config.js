@@ -8,7 +8,7 @@ module.exports = defineConfig([
   { rules: { eqeqeq: 'error', 'prefer-const': 'error' } },
   { files: ['src/**/*.{ts,tsx}'], rules: { '@typescript-eslint/no-explicit-any': 'error' } },
   {
-    files: ['*.js', '*.mjs', 'scripts/**', 'bench/**', 'test/**'],
+    files: ['*.js', '*.mjs', 'bin/**', 'scripts/**', 'bench/**', 'test/**'],
     languageOptions: { globals: { ...globals.node, ...globals.jest } },
   },
 ]);
