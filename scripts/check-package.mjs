@@ -17,7 +17,8 @@ const SOURCES = {
   tarball: join(scratch, filename),
   git: `git+${pathToFileURL('.').href.replace(/\/$/, '')}`,
 };
-const { anchorDistance, anchorValue } = JSON.parse(readFileSync(SAMPLE, 'utf8'));
+// With no anchor and no fit, the list runs through the nearest mark.
+const [nearest] = JSON.parse(readFileSync(SAMPLE, 'utf8')).marks;
 
 for (const [name, source] of Object.entries(SOURCES)) {
   const prefix = join(scratch, name);
@@ -25,8 +26,8 @@ for (const [name, source] of Object.entries(SOURCES)) {
   const command = join(prefix, 'bin', 'sight-marks');
 
   const { rows } = JSON.parse(say(command, ['marks', '--json', SAMPLE]));
-  const anchorRow = rows.find(({ distance }) => distance === anchorDistance);
-  assert(Math.abs(anchorRow.scaleValue - anchorValue) < 1e-9);
+  const row = rows.find(({ distance }) => distance === nearest.distance);
+  assert(Math.abs(row.scaleValue - nearest.scaleValue) < 1e-9);
   say(command, ['tape', SAMPLE, '--out', `${name}.pdf`]);
   assert(readFileSync(join(scratch, `${name}.pdf`)).includes('%PDF-'));
   console.log(`${name}: installs and runs.`);

@@ -42,18 +42,24 @@ export const MarkLine = memo(function MarkLine(props: MarkLineProps) {
       <View style={styles.line}>
         <Text variant="figure">{distance}</Text>
         {isAnchor && <Icon name="anchor" size={18} />}
-        {offScale && (
-          <Text variant="label" tone="danger" style={styles.atEnd}>
-            {OFF_SCALE}
+        {offScale ? (
+          <View style={[styles.offScale, styles.atEnd]}>
+            <Text variant="mark" tone="danger">
+              {mark}
+            </Text>
+            <Text variant="label" tone="danger">
+              {OFF_SCALE}
+            </Text>
+          </View>
+        ) : (
+          <Text
+            variant={mark === null ? 'body' : 'mark'}
+            tone={mark === null ? 'secondary' : 'text'}
+            style={styles.atEnd}
+          >
+            {mark ?? OUT_OF_RANGE}
           </Text>
         )}
-        <Text
-          variant={mark === null ? 'body' : 'mark'}
-          tone={mark === null ? 'secondary' : offScale ? 'danger' : 'text'}
-          style={!offScale && styles.atEnd}
-        >
-          {mark ?? OUT_OF_RANGE}
-        </Text>
       </View>
       {Boolean(notes || bar) && (
         <View style={styles.line}>
@@ -94,5 +100,12 @@ const styles = StyleSheet.create({
   row: { justifyContent: 'center', minHeight: 52, paddingHorizontal: space.l, paddingVertical: 6 },
   line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.s },
   atEnd: { marginStart: 'auto' },
+  offScale: {
+    flexDirection: 'row-reverse',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: 6,
+    maxWidth: '100%',
+  },
   warning: { flexDirection: 'row', alignItems: 'center', gap: 6, maxWidth: '100%' },
 });
