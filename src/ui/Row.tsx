@@ -7,6 +7,10 @@ import { useTextScale } from './text-scale';
 import { space } from './theme';
 import { Touchable } from './Touchable';
 
+const SHORT_TITLE = 24;
+/** Large text needs the icon's room. */
+const NO_ICONS_FROM_SCALE = 1.5;
+
 interface Props {
   title: string;
   detail?: string;
@@ -38,7 +42,7 @@ export function Row({
   const end = endIcon === undefined ? onPress && !children && 'forward' : endIcon;
   const content = (
     <>
-      {icon && <Icon name={icon} tone={tone} />}
+      {icon && textScale < NO_ICONS_FROM_SCALE && <Icon name={icon} tone={tone} />}
       <View style={styles.words}>
         <View style={[styles.titles, { flexBasis: 80 * textScale }]}>
           <Text variant={detail ? 'strong' : 'body'} tone={tone}>
@@ -55,7 +59,9 @@ export function Row({
       {end && <Icon name={end} tone={end === 'check' ? 'tint' : 'secondary'} size={20} />}
     </>
   );
-  const main = [styles.main, { flexBasis: 120 * textScale }];
+  // The controls drop below before the words are squeezed so far that they break.
+  const roomy = icon || title.length > SHORT_TITLE;
+  const main = [styles.main, { flexBasis: (roomy ? 200 : 120) * textScale }];
   return (
     <View style={styles.row}>
       {onPress ? (

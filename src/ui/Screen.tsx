@@ -4,7 +4,11 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ButtonRow, IconButton } from './Button';
 import { Text } from './Text';
+import { useTextScale } from './text-scale';
 import { COLUMN_WIDTH, space, useColors } from './theme';
+
+/** Any larger, and one long word would break between the buttons on a small phone. */
+const TITLE_SIZE = { usual: 20, largest: 27 };
 
 export interface ScreenProps {
   title: string;
@@ -34,6 +38,7 @@ export function Screen({
 }: ScreenProps) {
   const colors = useColors();
   const insets = useSafeAreaInsets();
+  const titleSize = Math.min(TITLE_SIZE.usual * useTextScale(), TITLE_SIZE.largest);
   const frame = {
     backgroundColor: colors.ground,
     paddingTop: insets.top,
@@ -54,7 +59,13 @@ export function Screen({
           >
             {onBack && <IconButton icon="back" label="Back" onPress={onBack} />}
             <View style={styles.fill}>
-              <Text heading={1} variant="title" numberOfLines={2} maxFontSizeMultiplier={1.5}>
+              <Text
+                heading={1}
+                variant="title"
+                numberOfLines={2}
+                allowFontScaling={false}
+                style={{ fontSize: titleSize }}
+              >
                 {title}
               </Text>
               {subtitle && (

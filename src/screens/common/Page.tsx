@@ -74,5 +74,5 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: radius.group,
   },
-  text: { flex: 1, paddingVertical: space.s },
+  text: { flex: 1, marginVertical: space.s },
 });

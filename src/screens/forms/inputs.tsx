@@ -143,7 +143,7 @@ export const ReadingInput = observer(function ReadingInput({
   if (!field.clicksPerTurn)
     return <NumberInput {...props} label={label} autoFocus={autoFocus} field={field.main} />;
   return (
-    <Columns minWidth={110}>
+    <Columns minWidth={130}>
       <NumberInput
         label="Turns"
         autoFocus={autoFocus}

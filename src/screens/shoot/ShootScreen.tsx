@@ -5,7 +5,7 @@ import { ScrollView } from 'react-native';
 
 import { limits, storable } from '@/model/limits';
 import { DISTANCE_UNITS, formatDistance, sameDistance } from '@/model/units';
-import { Button, IconButton } from '@/ui/Button';
+import { Button, ButtonRow, IconButton } from '@/ui/Button';
 import { titledAsIs } from '@/ui/Choice';
 import { Scroll } from '@/ui/Screen';
 import { Section } from '@/ui/Section';
@@ -31,7 +31,7 @@ function Steppers({ field, what }: { field: NumberField; what: string }) {
     field.setNumber(Math.min(max, Math.max(min, (field.value ?? 0) + by)));
   }
   return (
-    <>
+    <ButtonRow>
       <IconButton
         prominent
         icon="subtract"
@@ -39,7 +39,7 @@ function Steppers({ field, what }: { field: NumberField; what: string }) {
         onPress={() => step(-1)}
       />
       <IconButton prominent icon="add" label={`Increase the ${what}`} onPress={() => step(1)} />
-    </>
+    </ButtonRow>
   );
 }
 
