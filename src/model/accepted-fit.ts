@@ -21,7 +21,7 @@ export function fitStatus(configuration: FitBasis): FitStatus {
   return configuration.fit.basis === fingerprint(configuration) ? 'current' : 'out-of-date';
 }
 
-export function valuesOf({ sight, arrow }: FitBasis): Entered {
+function valuesOf({ sight, arrow }: FitBasis): Entered {
   const { velocityFps, dragFactor } = arrow;
   return { velocityFps, dragFactor, peepAboveNockMm: sight.peepAboveNockMm };
 }

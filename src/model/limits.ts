@@ -63,8 +63,7 @@ export const distanceLimits: Record<DistanceUnit, Limit> = {
   ft: between(15, 300, 'ft'),
 };
 
-export const isWithinLimits = ({ distance, unit }: Distance) =>
-  v.is(distanceLimits[unit], distance);
+const isWithinLimits = ({ distance, unit }: Distance) => v.is(distanceLimits[unit], distance);
 
 /** A converted distance (109.36 yd) in a unit whose limits it meets (100 m). */
 export function storable(at: Distance): Distance {

@@ -20,7 +20,7 @@ export function closeRangeTwin(level: LevelDistances, row: SolvedRow, unit: Dist
   return isCloseRange(level, row) ? levelDistance(level, row.sightOffsetMm, unit) : null;
 }
 
-export const CUT_CHART_SLOPES_DEG = Array.from({ length: 25 }, (_, index) => 5 * index - 60);
+const CUT_CHART_SLOPES_DEG = Array.from({ length: 25 }, (_, index) => 5 * index - 60);
 
 export interface CutCell {
   sightOffsetMm: number | null;

@@ -7,7 +7,7 @@ import type { Failure, Result } from '@/model/result';
 import type { Billing, BillingFailure, Holding, Holdings, PurchaseUpdate } from './billing';
 import type { Entitlements } from './entitlements';
 
-export const STORE_TIMEOUT_MS = 30_000;
+const STORE_TIMEOUT_MS = 30_000;
 
 export type Request = 'prices' | 'restore' | Feature;
 

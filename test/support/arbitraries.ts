@@ -26,7 +26,7 @@ export const anyArrow = record({
   distanceUnit: listUnit,
 });
 
-export const anySight = record({
+const anySight = record({
   name: text,
   scaleKind: fc.constant('custom'),
   unitsPerTravel: between(0.1, 1000),

@@ -60,3 +60,8 @@ export function clicksIn(cell: string) {
 }
 
 export const decimalIn = (cell: string) => parseNumber(cell.replace(SCALE_UNIT_AT_END, ''));
+
+/** What a spreadsheet writes for a failed formula, in any language, or for a column too narrow. */
+export const STARTS_WITH_ERROR = /^#(?:[¡¿]?[A-Z/0]+[!?]|N\/[AD]\b|NV\b|#+[\t;,])/;
+
+export const isComment = (text: string) => text.startsWith('#') && !STARTS_WITH_ERROR.test(text);

@@ -5,8 +5,10 @@ import type { DistanceUnit } from '@/model/units';
 
 import {
   CLICKS_PATTERN,
+  isComment,
   problem,
   SCALE_UNIT_PATTERN,
+  STARTS_WITH_ERROR,
   UNIT_PATTERN,
   unitNamed,
   type Finding,
@@ -88,6 +90,7 @@ function headingUnit(text: string) {
 }
 
 const MISTYPED_MARKS = [
+  STARTS_WITH_ERROR,
   new RegExp(`^\\W*\\d{1,3}(?:[^\\da-z]|$|${UNIT_PATTERN})`, 'i'),
   new RegExp(`(?:^|\\s)\\d{1,3} ?(?:${UNIT_PATTERN})?[\\s,;:=-]+\\d`, 'i'),
   /^\S+?[\s,;:=]+-?(?:\d{1,2}[.,]\d+|\d{1,2})$/,
@@ -108,7 +111,7 @@ export function readLooseLine(
   aboveTheMarks: boolean,
   columnUnit: DistanceUnit | null = null,
 ): Finding {
-  if (line.startsWith('#') || !/[\p{L}\d]/u.test(line)) return { kind: 'heading', unit: null };
+  if (isComment(line) || !/[\p{L}\d]/u.test(line)) return { kind: 'heading', unit: null };
   if (line.length > MAX_LINE_LENGTH)
     return problem(`it is longer than ${MAX_LINE_LENGTH} characters`);
 

@@ -86,6 +86,10 @@ test.each([
     'Distance,Mark,Note\n20,1.5,"a\nb"\n40,3.25,\n50,x,',
     /^Line 5/,
   ],
+  ['a failed formula', 'Distance;Mark\n#DIV/0!;1\n20;1,5\n40;3,25', /^Line 2.*“#DIV\/0!” is not/],
+  ['a failed formula with no header', '#N/A,112.5\n20,1.5\n# 30,2\n40,3.25', /^Line 1/],
+  ['a column too narrow to show', '20\t1.5\n###\t2\n40\t3.25', /^Line 2/],
+  ['a total', 'Day,Distance,Mark\nMon,20,1.5\nTue,40,3.25\nTotal,60,4.75', /^Line 4.*a total/],
   [
     'an unclosed quotation mark',
     'Distance,Mark,Note\n20,1.5,\n40,3.25,\n50,4,"a\n60,5,',

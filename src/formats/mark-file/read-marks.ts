@@ -13,7 +13,7 @@ import { clicksIn, decimalIn, type Line, type RawMark } from './cells';
 import { readLooseLine } from './loose-lines';
 import { findTable, type FoundLine } from './table';
 
-export const MAX_LINES = 10_000;
+const MAX_LINES = 10_000;
 
 export interface ReadOptions {
   /** For distances whose unit the file does not name. */

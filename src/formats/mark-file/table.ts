@@ -1,12 +1,21 @@
 /** Marks under column names, or beside row names. */
 import Papa from 'papaparse';
 
-import { problem, splitDistance, unitNamed, type Finding, type Line, type RawMark } from './cells';
+import {
+  isComment,
+  problem,
+  splitDistance,
+  unitNamed,
+  type Finding,
+  type Line,
+  type RawMark,
+} from './cells';
 import { readHeader, roleOf, unitIn, type Header } from './header';
 import { readLooseLine } from './loose-lines';
 
 const SPACES = ' ';
 const DELIMITERS = ['\t', ';', '|', ',', SPACES];
+const TOTAL = /^(?:grand |sub)?(?:totale?|sum(?:me)?|gesamt):?$/i;
 const LINES_ABOVE_A_HEADER = 50;
 
 export type FoundLine = Line & Finding;
@@ -47,6 +56,7 @@ function rowsOf(lines: Line[], delimiter: string): (Line & { cells: string[] | n
 
 function readRow(header: Header, cells: string[], delimiter: string): Finding {
   const cell = (index?: number) => (index === undefined ? '' : (cells[index] ?? ''));
+  if (TOTAL.test(cells.find(Boolean) ?? '')) return problem('it is a total, not a mark');
   const spilled = cells.slice(header.roles.length).some((extra) => /^[\d.,+-]/.test(extra));
   const marks: RawMark[] = [];
   for (const columns of header.groups) {
@@ -92,7 +102,7 @@ function readRows(first: Header, lines: Line[], delimiter: string): FoundLine[] 
     const text = line.text.trim();
     const { distance, headerUnit } = header.groups[0]!;
     const isTyped = delimiter === SPACES && header.roles.length === 2 && distance === 0;
-    if (isTyped || cells.length === 1 || text.startsWith('#') || !/[\p{L}\d]/u.test(text)) {
+    if (isTyped || cells.length === 1 || isComment(text) || !/[\p{L}\d]/u.test(text)) {
       return { ...line, ...readLooseLine(text, false, headerUnit) };
     }
     return { ...line, ...readRow(header, cells, delimiter) };

@@ -42,7 +42,7 @@ export const PAPER_SIZES: Record<Paper, PageSize> = {
 
 export const POINTS_PER_MM = 72 / 25.4;
 export const FONT_FAMILY = 'Helvetica, Arial, sans-serif';
-export const HAIRLINE_MM = 0.1;
+const HAIRLINE_MM = 0.1;
 /** From the middle of a Helvetica figure to its baseline, as a fraction of the size. */
 export const FIGURE_MIDDLE = 0.35;
 
