@@ -13,10 +13,10 @@ const FINEST_NOISE_M = 0.0001;
 const COARSEST_REAL_NOISE_M = 0.002;
 const NOISE_GRID_M = Array.from({ length: 17 }, (_, i) => FINEST_NOISE_M * Math.SQRT2 ** i);
 
-/** Leans towards careful archers within the real range (median 0.2 mm), and falls off fast beyond. */
+/** Leans a little towards careful archers within the real range, and falls off fast beyond. */
 function logNoisePrior(noiseM: number): number {
   const logRatio = Math.log(noiseM / COARSEST_REAL_NOISE_M);
-  return logRatio * (logRatio < 0 ? -0.75 : -3);
+  return logRatio * (logRatio < 0 ? -0.25 : -3);
 }
 
 export interface Regression {

@@ -39,30 +39,29 @@ export const MarkLine = memo(function MarkLine(props: MarkLineProps) {
     .join(', ');
   const content = (
     <>
-      <View style={styles.line}>
-        <Text variant="figure">{distance}</Text>
-        {isAnchor && <Icon name="anchor" size={18} />}
-        {offScale ? (
-          <View style={[styles.offScale, styles.atEnd]}>
-            <Text variant="mark" tone="danger">
-              {mark}
-            </Text>
-            <Text variant="label" tone="danger">
-              {OFF_SCALE}
-            </Text>
-          </View>
-        ) : (
-          <Text
-            variant={mark === null ? 'body' : 'mark'}
-            tone={mark === null ? 'secondary' : 'text'}
-            style={styles.atEnd}
-          >
-            {mark ?? OUT_OF_RANGE}
+      <Text variant="figure">{distance}</Text>
+      {isAnchor && <Icon name="anchor" size={18} />}
+      {offScale ? (
+        <View style={[styles.offScale, styles.atEnd]}>
+          <Text variant="mark" tone="danger">
+            {mark}
           </Text>
-        )}
-      </View>
+          <Text variant="label" tone="danger">
+            {OFF_SCALE}
+          </Text>
+        </View>
+      ) : (
+        <Text
+          variant={mark === null ? 'body' : 'mark'}
+          tone={mark === null ? 'secondary' : 'text'}
+          style={styles.atEnd}
+        >
+          {mark ?? OUT_OF_RANGE}
+        </Text>
+      )}
       {Boolean(notes || bar) && (
-        <View style={styles.line}>
+        <>
+          {LINE_BREAK}
           {Boolean(notes) && (
             <Text variant="caption" tone="secondary">
               {notes}
@@ -80,7 +79,7 @@ export const MarkLine = memo(function MarkLine(props: MarkLineProps) {
               {bar}
             </Text>
           )}
-        </View>
+        </>
       )}
     </>
   );
@@ -97,8 +96,17 @@ export const MarkLine = memo(function MarkLine(props: MarkLineProps) {
 });
 
 const styles = StyleSheet.create({
-  row: { justifyContent: 'center', minHeight: 52, paddingHorizontal: space.l, paddingVertical: 6 },
-  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.s },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    alignContent: 'center',
+    columnGap: space.s,
+    minHeight: 52,
+    paddingHorizontal: space.l,
+    paddingVertical: 6,
+  },
+  lineBreak: { width: '100%' },
   atEnd: { marginStart: 'auto' },
   offScale: {
     flexDirection: 'row-reverse',
@@ -109,3 +117,6 @@ const styles = StyleSheet.create({
   },
   warning: { flexDirection: 'row', alignItems: 'center', gap: 6, maxWidth: '100%' },
 });
+
+/** A row is one wrapping box: a box for each line would be drawn again on every edit. */
+const LINE_BREAK = <View style={styles.lineBreak} />;
