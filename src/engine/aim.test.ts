@@ -56,6 +56,24 @@ test('on slopes to ±60° its angle lands on the centre, and no row is lost', ()
   );
 });
 
+test('a sweep lands on the centre too, in any order, and loses no row', () => {
+  const distances = fc.array(anyDistanceM, { minLength: 2, maxLength: 6 });
+  fc.assert(
+    fc.property(anyArrow, distances, between(-60, 60), (arrow, distancesM, slopeDeg) => {
+      const [projectile, slope] = [projectileOf(arrow), radians(slopeDeg)];
+      const sweep = createAimer(projectile, slope, true);
+      for (const distanceM of distancesM.flatMap((at) => [at - 1, at])) {
+        const angleRad = sweep(distanceM);
+        const alone = createAimer(projectile, slope)(distanceM);
+        expect(angleRad === null).toBe(alone === null);
+        if (angleRad === null) continue;
+        expect(missMm(projectile, angleRad, distanceM, slope)).toBeLessThan(0.02);
+        expect(angleRad).toBeCloseTo(alone, 4);
+      }
+    }),
+  );
+});
+
 test('it finds a distance that a shot at 45° falls short of, and takes the lower angle', () => {
   const projectile = projectileOf({ massGrains: 300, velocityFps: 120, dragFactor: 0.002 });
   const distanceM = 70.3;

@@ -25,7 +25,11 @@ function flatFireDropFactor(dragPerM: number, distanceM: number): number {
   return z < 1e-3 ? 1 + z / 3 : (2 * (exp(z) - 1 - z)) / (z * z);
 }
 
-export function createAimer(projectile: Projectile, slopeRad: number): Aimer {
+/**
+ * With `sweep`, each first guess is corrected by how far out the last one was. That saves shots over
+ * a run of nearby distances, but an answer's last digits then depend on those before it.
+ */
+export function createAimer(projectile: Projectile, slopeRad: number, sweep = false): Aimer {
   const maxAngleRad = min(MAX_ANGLE_RAD, PI / 2 - slopeRad - VERTICAL_MARGIN_RAD);
   const gentleAngleRad = GENTLE_ANGLE_RAD * cos(Math.max(0, slopeRad));
   const sinSlope = sin(slopeRad);
@@ -43,12 +47,10 @@ export function createAimer(projectile: Projectile, slopeRad: number): Aimer {
     return { angleRad, distanceM: landingM(angleRad) };
   }
 
-  return (distanceM) => {
+  function solve(distanceM: number, guessRad: number): number | null {
     if (longestShot && distanceM > longestShot.distanceM) return null;
 
-    // The closed form for a vacuum, with the drop scaled for drag. NaN when that falls short.
-    const drop = dropPerM * distanceM * flatFireDropFactor(projectile.dragPerM, distanceM);
-    let angleRad = (asin(sinSlope + drop) - slopeRad) / 2;
+    let angleRad = guessRad;
     let missPerRad =
       (distanceM * cos(2 * angleRad + slopeRad)) / (cos(angleRad) * cos(angleRad + slopeRad));
 
@@ -95,5 +97,15 @@ export function createAimer(projectile: Projectile, slopeRad: number): Aimer {
     }
     // Steeply uphill, an arrow can stall above the target at every angle that gets that far.
     return null;
+  }
+
+  let lastRatio = 1;
+  return (distanceM) => {
+    // The closed form for a vacuum, with the drop scaled for drag. NaN when that falls short.
+    const drop = dropPerM * distanceM * flatFireDropFactor(projectile.dragPerM, distanceM);
+    const estimateRad = (asin(sinSlope + drop) - slopeRad) / 2;
+    const angleRad = solve(distanceM, estimateRad * lastRatio);
+    if (sweep) lastRatio = angleRad !== null && estimateRad > 0 ? angleRad / estimateRad : 1;
+    return angleRad;
   };
 }

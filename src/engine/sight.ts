@@ -16,8 +16,8 @@ export function sightOffsetM(bow: Bow, launchAngleRad: number, distanceM: number
 /** The sight offset for any distance on one slope; null where the arrow cannot reach. */
 export type SightCurve = (distanceM: number) => number | null;
 
-export function createSightCurve(bow: Bow, slopeRad = 0): SightCurve {
-  const aim = createAimer(bow, slopeRad);
+export function createSightCurve(bow: Bow, slopeRad = 0, sweep = false): SightCurve {
+  const aim = createAimer(bow, slopeRad, sweep);
   return (distanceM) => {
     const angleRad = aim(distanceM);
     return angleRad === null ? null : sightOffsetM(bow, angleRad, distanceM);

@@ -1,9 +1,10 @@
 /** The sight curve read backwards: which level distance a setting shoots. */
 import { createLevelDistances, type LevelDistances } from '@/engine/level-distance';
+import { createSightCurve } from '@/engine/sight';
 
 import type { Bow } from './bow';
-import { solveRows, type SolvedRow } from './mark-list';
-import { fromMetres, toMetres, type Distance, type DistanceUnit } from './units';
+import type { SolvedRow } from './mark-list';
+import { fromMetres, toMetres, toRadians, type Distance, type DistanceUnit } from './units';
 
 export { createLevelDistances, type LevelDistances };
 
@@ -39,12 +40,17 @@ export function cutChart(
   slopesDeg = CUT_CHART_SLOPES_DEG,
 ): CutChart {
   const level = createLevelDistances(bow);
-  const columns = slopesDeg.map((slopeDeg) => ({
-    slopeDeg,
-    cells: solveRows(bow, distances, slopeDeg).map(({ sightOffsetMm, unit }) => ({
-      sightOffsetMm,
-      shootsAs: levelDistance(level, sightOffsetMm, unit)?.distance ?? null,
-    })),
-  }));
+  const columns = slopesDeg.map((slopeDeg) => {
+    const sweep = createSightCurve(bow, toRadians(slopeDeg), true);
+    const cells = distances.map((at) => {
+      const offsetM = sweep(toMetres(at));
+      const sightOffsetMm = offsetM === null ? null : offsetM * 1000;
+      return {
+        sightOffsetMm,
+        shootsAs: levelDistance(level, sightOffsetMm, at.unit)?.distance ?? null,
+      };
+    });
+    return { slopeDeg, cells };
+  });
   return { distances, columns };
 }

@@ -17,6 +17,15 @@ function GroupedItem({ index, children }: { index: number; children: ReactNode }
   return <View style={[item, index === 0 ? first : ruled, isLast && last]}>{children}</View>;
 }
 
+/** Which rows of a list are on screen. Until the list says, all of them. */
+export class RowsInView {
+  private indexes: Set<number | null> | null = null;
+  readonly update = ({ viewableItems }: { viewableItems: { index: number | null }[] }) => {
+    this.indexes = new Set(viewableItems.map(({ index }) => index));
+  };
+  has = (index: number) => this.indexes?.has(index) ?? true;
+}
+
 interface Props<Item> {
   items: readonly Item[];
   /** For items that can change places. */
@@ -27,10 +36,19 @@ interface Props<Item> {
   /** Stays in view above the rows. */
   columnHeads?: ReactNode;
   footer?: ReactNode;
+  inView?: RowsInView;
 }
 
 /** A group of rows of which only those near the screen are drawn. */
-export function List<Item>({ items, keyOf, renderItem, header, columnHeads, footer }: Props<Item>) {
+export function List<Item>({
+  items,
+  keyOf,
+  renderItem,
+  header,
+  columnHeads,
+  footer,
+  inView,
+}: Props<Item>) {
   const styles = useStyles();
   const { height } = useWindowDimensions();
   const renderCell = useCallback(
@@ -54,6 +72,7 @@ export function List<Item>({ items, keyOf, renderItem, header, columnHeads, foot
         ListFooterComponent={footer ? <View style={styles.footer}>{footer}</View> : null}
         initialNumToRender={Math.ceil(height / USUAL_ROW_HEIGHT)}
         windowSize={2}
+        onViewableItemsChanged={inView?.update}
         removeClippedSubviews={false}
         tabIndex={0}
         keyboardShouldPersistTaps="handled"

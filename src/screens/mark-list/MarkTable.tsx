@@ -8,7 +8,7 @@ import type { MarkRow } from '@/model/mark-list';
 import { closeRangeTwin } from '@/model/shoots-as';
 import { formatDistance, formatHeight, sameDistance } from '@/model/units';
 import type { Calculator } from '@/state/calculator';
-import { List } from '@/ui/List';
+import { List, RowsInView } from '@/ui/List';
 
 import { Caption } from '../common/Caption';
 import type { CalculatorProps } from '../common/configuration-screen';
@@ -44,13 +44,18 @@ function describeRow(calculator: Calculator, row: MarkRow) {
 
 interface LineProps extends CalculatorProps {
   index: number;
+  inView: RowsInView;
   onPress(index: number): void;
 }
 
 /** Each drawn row follows the list by itself, and only it works out its error bar and its twin. */
-const Line = observer(function Line({ calculator, index, onPress }: LineProps) {
+const Line = observer(function Line({ calculator, index, inView, onPress }: LineProps) {
   const row = calculator.rows[index];
-  return row && <MarkLine {...describeRow(calculator, row)} index={index} onPress={onPress} />;
+  const latest = row && describeRow(calculator, row);
+  // Rows off screen wait until those on it have been drawn.
+  const deferred = useDeferredValue(inView.has(index) ? null : latest);
+  const shown = latest && (inView.has(index) ? latest : (deferred ?? latest));
+  return shown && <MarkLine {...shown} index={index} onPress={onPress} />;
 });
 
 const Advice = observer(function Advice({ calculator }: CalculatorProps) {
@@ -61,13 +66,16 @@ const Advice = observer(function Advice({ calculator }: CalculatorProps) {
   return <Caption>{`Tap a row to make it the anchor.${bars}`}</Caption>;
 });
 
-type LinesProps = Omit<LineProps, 'index'> & { count: number };
+type LinesProps = Omit<LineProps, 'index' | 'inView'> & { count: number };
 
 /** Drawn again only when the number of rows changes. */
 const Lines = memo(function Lines({ calculator, count, onPress }: LinesProps) {
+  const [inView] = useState(() => new RowsInView());
   const renderLine = useCallback(
-    (index: number) => <Line calculator={calculator} index={index} onPress={onPress} />,
-    [calculator, onPress],
+    (index: number) => (
+      <Line calculator={calculator} index={index} inView={inView} onPress={onPress} />
+    ),
+    [calculator, inView, onPress],
   );
   return (
     <List
@@ -80,6 +88,7 @@ const Lines = memo(function Lines({ calculator, count, onPress }: LinesProps) {
       }
       footer={<Advice calculator={calculator} />}
       renderItem={renderLine}
+      inView={inView}
     />
   );
 });
