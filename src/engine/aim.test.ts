@@ -83,6 +83,21 @@ test('it finds a distance that a shot at 45° falls short of, and takes the lowe
   expect(referenceFlight(projectile, angleRad + 0.001, distanceM).heightM).toBeGreaterThan(0);
 });
 
+test('downhill it reaches as far as a shot at 45° does, to the millimetre', () => {
+  const [projectile, slope] = [
+    projectileOf({ massGrains: 300, velocityFps: 200, dragFactor: 0.006 }),
+    radians(-55),
+  ];
+  let [reachedM, missedM] = [5, 200];
+  while (missedM - reachedM > 1e-5) {
+    const middleM = (reachedM + missedM) / 2;
+    if (referenceFlight(projectile, Math.PI / 4, middleM, slope).heightM > 0) reachedM = middleM;
+    else missedM = middleM;
+  }
+  expect(createAimer(projectile, slope)(reachedM - 0.0003)).toBeCloseTo(Math.PI / 4, 4);
+  expect(createAimer(projectile, slope)(reachedM + 0.001)).toBeNull();
+});
+
 test('a row does not depend on the rows solved before it', () => {
   const projectile = projectileOf({ massGrains: 300, velocityFps: 120, dragFactor: 0.002 });
   const aim = createAimer(projectile, 0);

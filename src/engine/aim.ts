@@ -12,7 +12,8 @@ const MAX_POLISH_RAD = 2e-6;
 const SECANT_MISS_M = 3e-6;
 /** Below this, the miss is close to a straight line in the angle. Uphill, that ends sooner. */
 const GENTLE_ANGLE_RAD = 0.25;
-const LONGEST_SHOT_TOLERANCE_RAD = 1e-7;
+/** Range is flat at its peak, so this finds it to a few micrometres. */
+const LONGEST_SHOT_TOLERANCE_RAD = 1e-4;
 const SECANT_ONLY_SHOTS = 8;
 const MAX_SHOTS = 120;
 
@@ -38,12 +39,14 @@ export function createAimer(projectile: Projectile, slopeRad: number, sweep = fa
 
   function findLongestShot() {
     const landingM = (angleRad: number) => flyToLanding(launch(projectile, angleRad, slopeRad));
-    const angleRad = goldenSectionMinimum(
+    const peakRad = goldenSectionMinimum(
       (angle) => -landingM(angle),
       0,
       maxAngleRad,
       LONGEST_SHOT_TOLERANCE_RAD,
     );
+    // Downhill, range can still be growing at the steepest angle allowed.
+    const angleRad = maxAngleRad - peakRad < LONGEST_SHOT_TOLERANCE_RAD ? maxAngleRad : peakRad;
     return { angleRad, distanceM: landingM(angleRad) };
   }
 

@@ -16,7 +16,7 @@ export interface LevelDistances {
 
 /** The level sight curve read backwards, from a table that grows only as far as it is asked. */
 export function createLevelDistances(bow: Bow): LevelDistances {
-  const curve = createSightCurve(bow);
+  const curve = createSightCurve(bow, 0, true);
   const { nearest, farthest, tolerance } = TURN_ROUND_SEARCH_M;
   // Searched over −distance, so that unreachable distances lie at the low end.
   const turnRoundM = -goldenSectionMinimum(
