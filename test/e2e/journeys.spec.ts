@@ -174,3 +174,40 @@ test('the main job can be done by keyboard alone', async ({ page }) => {
   await expect(page.getByRole('dialog')).toBeHidden();
   await expect(app.button(/^60 m:/)).toBeFocused();
 });
+
+test('screens lower in the stack show every change on coming back', async ({ page }) => {
+  await page.setViewportSize({ width: 1280, height: 800 });
+  const app = driver(page);
+  /** Every drawn row counts, on screen or not. */
+  async function wrongRows(velocityFps, shift) {
+    const rows = page.getByRole('button', { name: /^\d+ yd: / });
+    const labels = await rows.evaluateAll((all) => all.map((row) => row.ariaLabel));
+    expect(labels.length).toBeGreaterThan(5);
+    return labels.filter((label) => {
+      const [distance, mark] = label.match(/[\d.]+/g).map(Number);
+      return Math.abs(mark - truth(record({ arrow: { velocityFps } }), distance, shift)) > 0.06;
+    });
+  }
+  await app.open('/', storedTexts([record()]));
+  await app.tap(/^Field bow/);
+  for (const [velocityFps, step] of [
+    [200, 5],
+    [320, 2],
+    [250, 10],
+  ]) {
+    await app.type('Step', step);
+    await app.tap(/^Arrow/);
+    await app.type('Launch velocity', velocityFps);
+    await app.tap('Save');
+    await expect(app.text(`350 gr, ${velocityFps} fps estimated`)).toBeVisible();
+    await expect.poll(() => wrongRows(velocityFps, 0)).toEqual([]);
+  }
+  await app.type('Step', 1);
+  await app.tap(/^20 yd:/);
+  await app.type('Sight reading', 30);
+  await app.tap('Set anchor');
+  const shift = 30 - truth(record({ arrow: { velocityFps: 250 } }), 20);
+  await expect.poll(() => wrongRows(250, shift)).toEqual([]);
+  await app.tap('Back');
+  await expect(app.text(/250 fps/)).toBeVisible();
+});
