@@ -116,3 +116,13 @@ test('read: marks as typed, and an unreadable row by name', async () => {
     { error: expect.stringContaining('Line 2, “30,3.5 / 4”') },
   ]);
 });
+
+test.each(['marks', 'cuts'])('%s says when an air correction is on', async (command) => {
+  const air = {
+    on: true,
+    marks: { altitudeM: 0, temperatureC: 15 },
+    today: { altitudeM: 1524, temperatureC: 15 },
+  };
+  const { text } = await run(command, file('air.json', record({ air })));
+  expect(text).toContain('Corrected for air at 5000 ft');
+});

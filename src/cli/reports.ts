@@ -157,6 +157,7 @@ export function cutsReport(configuration: Configuration, round?: string): Result
     },
     lines: () => [
       configuration.name,
+      ...listCaveats(configuration, placed.value),
       CUT_LEGEND.distance,
       ...table([
         ['', ...columns.map(({ slopeDeg }) => `${withSign(`${slopeDeg}`)}°`)],

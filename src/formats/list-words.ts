@@ -1,4 +1,5 @@
 /** Words that a list carries wherever it goes: screen, terminal, CSV or paper. */
+import { awaitsFirstFit, fitStatus } from '@/model/accepted-fit';
 import { describeAir } from '@/model/air';
 import { todaysAir } from '@/model/bow';
 import type { Configuration } from '@/model/configuration';
@@ -15,6 +16,8 @@ export function listCaveats(configuration: Configuration, placement: Placement):
   const air = todaysAir(configuration);
   return [
     placement.by === 'relative' ? 'Values are relative until a mark is entered' : '',
+    awaitsFirstFit(configuration) ? 'The velocity is an estimate: the marks are not fitted' : '',
+    fitStatus(configuration) === 'out-of-date' ? 'The fit is out of date' : '',
     air ? `Corrected for air at ${describeAir(air, configuration.arrow.distanceUnit)}` : '',
   ].filter(Boolean);
 }

@@ -21,6 +21,9 @@ export function fitStatus(configuration: FitBasis): FitStatus {
   return configuration.fit.basis === fingerprint(configuration) ? 'current' : 'out-of-date';
 }
 
+export const awaitsFirstFit = ({ fit, arrow, marks }: Configuration) =>
+  !fit && arrow.velocitySource === 'estimated' && marks.length > 1;
+
 function valuesOf({ sight, arrow }: FitBasis): Entered {
   const { velocityFps, dragFactor } = arrow;
   return { velocityFps, dragFactor, peepAboveNockMm: sight.peepAboveNockMm };

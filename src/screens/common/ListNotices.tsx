@@ -1,5 +1,6 @@
 import { observer } from 'mobx-react-lite';
 
+import { awaitsFirstFit } from '@/model/accepted-fit';
 import { describeAir, describeDragChange } from '@/model/air';
 import { Button } from '@/ui/Button';
 import { Notice } from '@/ui/Notice';
@@ -42,16 +43,14 @@ export const ListNotices = observer(function ListNotices({
           {toMarks('Fit again')}
         </Notice>
       )}
-      {fitStatus === 'none' &&
-        configuration.arrow.velocitySource === 'estimated' &&
-        configuration.marks.length > 1 && (
-          <Notice
-            kind="caution"
-            text="These marks use an estimated velocity. Fit your shot-in marks to find the real one."
-          >
-            {toMarks('Fit my marks')}
-          </Notice>
-        )}
+      {awaitsFirstFit(configuration) && (
+        <Notice
+          kind="caution"
+          text="These marks use an estimated velocity. Fit your shot-in marks to find the real one."
+        >
+          {toMarks('Fit my marks')}
+        </Notice>
+      )}
       <AirNotice calculator={calculator} />
     </>
   );
