@@ -74,6 +74,24 @@ test('a sweep lands on the centre too, in any order, and loses no row', () => {
   );
 });
 
+test.each([
+  [193.39, 368.11, 0.009662, 48, 31],
+  [238.68, 428.22, 0.009306, 59.8, 39.4],
+  [275.33, 433.94, 0.003948, 52.8, 86.9],
+])(
+  'uphill near a stall it lands on the centre: %d gr, %d fps, drag %d, %d°',
+  (massGrains, velocityFps, dragFactor, slopeDeg, fromM) => {
+    const projectile = projectileOf({ massGrains, velocityFps, dragFactor });
+    const aim = createAimer(projectile, radians(slopeDeg));
+    const missesMm = [];
+    for (let distanceM = fromM; aim(distanceM) !== null; distanceM += 0.0005) {
+      missesMm.push(missMm(projectile, aim(distanceM), distanceM, radians(slopeDeg)));
+    }
+    expect(missesMm.length).toBeGreaterThan(50);
+    expect(Math.max(...missesMm)).toBeLessThan(0.02);
+  },
+);
+
 test('it finds a distance that a shot at 45° falls short of, and takes the lower angle', () => {
   const projectile = projectileOf({ massGrains: 300, velocityFps: 120, dragFactor: 0.002 });
   const distanceM = 70.3;

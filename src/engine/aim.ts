@@ -6,12 +6,10 @@ const { abs, asin, cos, exp, min, PI, sin } = Math;
 const MAX_ANGLE_RAD = PI / 4;
 /** Uphill, the launch stays this far short of the vertical. */
 const VERTICAL_MARGIN_RAD = 0.02;
-const MISS_TOLERANCE_M = 5e-6;
-/** A larger last correction means a miss that hardly depends on the angle, where it could overshoot. */
-const MAX_POLISH_RAD = 2e-6;
+const MISS_TOLERANCE_M = 2e-6;
 const SECANT_MISS_M = 3e-6;
-/** Below this, the miss is close to a straight line in the angle. Uphill, that ends sooner. */
-const GENTLE_ANGLE_RAD = 0.25;
+/** While the arrow arrives no steeper than this, the miss is close to a straight line in the angle. */
+const GENTLE_GRADIENT = -0.8;
 /** Range is flat at its peak, so this finds it to a few micrometres. */
 const LONGEST_SHOT_TOLERANCE_RAD = 1e-4;
 const SECANT_ONLY_SHOTS = 8;
@@ -32,7 +30,6 @@ function flatFireDropFactor(dragPerM: number, distanceM: number): number {
  */
 export function createAimer(projectile: Projectile, slopeRad: number, sweep = false): Aimer {
   const maxAngleRad = min(MAX_ANGLE_RAD, PI / 2 - slopeRad - VERTICAL_MARGIN_RAD);
-  const gentleAngleRad = GENTLE_ANGLE_RAD * cos(Math.max(0, slopeRad));
   const sinSlope = sin(slopeRad);
   const dropPerM = (GRAVITY_MPS2 * cos(slopeRad) ** 2) / projectile.speedMps ** 2;
   let longestShot: { angleRad: number; distanceM: number } | undefined;
@@ -76,16 +73,18 @@ export function createAimer(projectile: Projectile, slopeRad: number, sweep = fa
         angleRad = (low + high) / 2;
       }
 
-      const missM = flyTo(launch(projectile, angleRad, slopeRad), distanceM);
+      const flight = launch(projectile, angleRad, slopeRad);
+      const missM = flyTo(flight, distanceM);
       if (shot > 0) missPerRad = (missM - lastMissM) / (angleRad - lastAngleRad);
       const correctionRad = missM / missPerRad;
+      const gentle = flight.gradient > GENTLE_GRADIENT && missPerRad > distanceM / 2;
       if (abs(missM) < MISS_TOLERANCE_M && (bracketed || missPerRad > 0)) {
-        return abs(correctionRad) < MAX_POLISH_RAD ? angleRad - correctionRad : angleRad;
+        // Where the miss curves sharply, a last correction that is not flown can overshoot.
+        return gentle ? angleRad - correctionRad : angleRad;
       }
 
       // The secant's own miss is about distance × its last two steps, so a small one needs no proof.
       const secantMissM = distanceM * abs(correctionRad * (angleRad - lastAngleRad));
-      const gentle = angleRad < gentleAngleRad && missPerRad > distanceM / 2;
       if (shot > 0 && gentle && secantMissM < SECANT_MISS_M) return angleRad - correctionRad;
 
       if (missM > 0) {

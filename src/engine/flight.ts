@@ -10,17 +10,17 @@
  */
 
 // Hermes looks a global up on every use.
-const { cos, sin, sqrt, tan } = Math;
+const { cos, max, sin, sqrt, tan } = Math;
 
 export const GRAVITY_MPS2 = 9.81;
 
 /** The most that pace and gradient may change in one step, as a fraction. */
 const CHANGE_PER_STEP = 0.06;
 /** Gravity along the line bends the pace more sharply than drag does, and uphill it ends in a stall. */
-const UPHILL_WEIGHT = 2.4;
+const UPHILL_WEIGHT = 2.6;
 const DOWNHILL_WEIGHT = 1.6;
-/** Drag brings the stall nearer: the uphill weight grows by this many metres times k. */
-const UPHILL_DRAG_M = 80;
+/** Heavy drag brings the stall nearer: the uphill weight is at least this many metres times k. */
+const UPHILL_DRAG_M = 370;
 
 /** An arrow falling this steeply (89°) has stopped gaining distance. */
 const STALL_GRADIENT = -60;
@@ -60,7 +60,7 @@ export function launch(projectile: Projectile, angleRad: number, slopeRad: numbe
 function advance(flight: Flight, towardsM: number, floorM: number): void {
   const { dragPerM: k, gravityAlongMps2: gx, gravityAcrossMps2: gy } = flight;
   let { distanceM: x, heightM: y, gradient: p, paceSPerM: r, timeS: t } = flight;
-  const alongMps2 = gx < 0 ? -gx * (UPHILL_WEIGHT + UPHILL_DRAG_M * k) : gx * DOWNHILL_WEIGHT;
+  const alongMps2 = gx < 0 ? -gx * max(UPHILL_WEIGHT, UPHILL_DRAG_M * k) : gx * DOWNHILL_WEIGHT;
 
   while (x !== towardsM && y >= floorM && p >= STALL_GRADIENT) {
     const stretch = sqrt(1 + p * p);
