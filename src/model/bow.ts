@@ -3,7 +3,7 @@ import { airDensityKgPerM3 } from '@/engine/air';
 import type { Observation } from '@/engine/fit-speed';
 import type { Bow } from '@/engine/sight';
 
-import type { Air, Configuration, Reading, Sight } from './configuration';
+import type { Air, Configuration, FitBasis, Reading, Sight } from './configuration';
 import { unitsPerM } from './scale';
 import { KG_PER_GRAIN, KG_PER_M_PER_DRAG_FACTOR, METRES_PER_FOOT, toMetres } from './units';
 
@@ -26,7 +26,7 @@ export const todaysAir = ({ air }: Configuration) => (air?.on ? air.today : null
 
 /** The bow in some day's air; with null, in the air that its marks were shot in. */
 export function bowIn(
-  configuration: Pick<Configuration, 'sight' | 'arrow' | 'air'>,
+  configuration: FitBasis & Partial<Pick<Configuration, 'air'>>,
   air: Air | null,
 ): Bow {
   const { sight, arrow } = configuration;

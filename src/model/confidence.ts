@@ -19,13 +19,13 @@ const PICTURE_POINTS = 48;
 /** Marks that scatter by more than this deserve a second look. */
 export const COARSE_NOISE_MM = 1.5;
 
-/** Null unless a fit is in force.  */
+/** Null unless a fit is in force. */
 export function uncertaintyOf(configuration: FitBasis): Uncertainty | null {
   if (fitStatus(configuration) !== 'current') return null;
   const observations = enabledMarks(configuration).map((mark) =>
     observationOf(mark, configuration.sight),
   );
-  return assess(bowIn({ ...configuration, air: null }, null), observations, priorOf(configuration));
+  return assess(bowIn(configuration, null), observations, priorOf(configuration));
 }
 
 /** Half the width of the band that holds the true mark nine times in ten. */

@@ -1,10 +1,10 @@
 import * as fc from 'fast-check';
 
 import { anyConfiguration, between } from '@test/support/arbitraries';
-import { configuration, valueOf } from '@test/support/configurations';
+import { accepted, configuration, valueOf } from '@test/support/configurations';
 import { record, trueMarks } from '@test/support/records';
 
-import { acceptFit, fitStatus, undoFit } from './accepted-fit';
+import { fitStatus, undoFit } from './accepted-fit';
 import { errorBar, nextDistance, uncertaintyOf } from './confidence';
 import { withAnchor, withArrow, withMarkChanged, withSight } from './edits';
 import { fitConfiguration } from './fitting';
@@ -17,8 +17,6 @@ const slipped = (marks, distance, by) =>
   marks.map((mark) =>
     mark.distance === distance ? { ...mark, scaleValue: mark.scaleValue + by } : mark,
   );
-const accepted = (config, keepAnchor = false) =>
-  acceptFit(config, fitConfiguration(config).fitted, keepAnchor);
 const yards = (distance) => ({ distance, unit: 'yd' });
 
 test('exact marks give back their velocity within 0.2 fps, in both directions and both units', () => {

@@ -31,7 +31,6 @@ export class Calculator {
       configuration: computed,
       bow: computedStruct,
       distances: computedStruct,
-
       solved: computed,
       placement: computed,
       list: computed,

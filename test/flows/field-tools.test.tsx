@@ -11,6 +11,7 @@ import {
   tap,
   type,
 } from '../support/app';
+import { textsOf } from '../support/printouts';
 import { ARROW, record, SIGHT, trueMarks } from '../support/records';
 import { referenceOffsetMm } from '../support/reference-solver';
 
@@ -20,11 +21,7 @@ const markAt = (yards, slopeDeg = 0) =>
   trueMarks(BOW, [yards], 0, slopeDeg)[0].scaleValue.toFixed(1);
 const offsetMm = (yards) => referenceOffsetMm(SIGHT, ARROW, yards * 0.9144);
 const at = (part, features) => launchWith([BOW], `/configuration/bow/${part}`, features);
-const printedTexts = ({ printed }) =>
-  printed
-    .at(-1)
-    .pages.flat()
-    .map((shape) => shape.text);
+const printedTexts = ({ printed }) => textsOf(printed.at(-1));
 
 test('a catalogue sight fills in the scale, says that it is unconfirmed, and takes turns and clicks', async () => {
   const { storage } = await launchWith([record()], '/configuration/bow');

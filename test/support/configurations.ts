@@ -1,4 +1,6 @@
 import { fromRecord } from '@/formats/configuration-record';
+import { acceptFit } from '@/model/accepted-fit';
+import { fitConfiguration } from '@/model/fitting';
 
 import { record } from './records';
 
@@ -19,3 +21,10 @@ export function valueOf(result) {
 }
 
 export const configuration = (overrides) => valueOf(fromRecord(record(overrides), testStamps()));
+
+/** Fitted and accepted. The fit must succeed. */
+export function accepted(unfitted, keepAnchor = false) {
+  const fit = fitConfiguration(unfitted);
+  if (!fit.ok) throw new Error(fit.message);
+  return acceptFit(unfitted, fit.fitted, keepAnchor);
+}

@@ -64,4 +64,6 @@ export const decimalIn = (cell: string) => parseNumber(cell.replace(SCALE_UNIT_A
 /** What a spreadsheet writes for a failed formula, in any language, or for a column too narrow. */
 export const STARTS_WITH_ERROR = /^#(?:[¡¿]?[A-Z/0]+[!?]|N\/[AD]\b|NV\b|#+[\t;,])/;
 
-export const isComment = (text: string) => text.startsWith('#') && !STARTS_WITH_ERROR.test(text);
+/** A comment, or a line with no letter or figure. */
+export const isSetAside = (text: string) =>
+  (text.startsWith('#') && !STARTS_WITH_ERROR.test(text)) || !/[\p{L}\d]/u.test(text);

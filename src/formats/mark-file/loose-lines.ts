@@ -5,7 +5,7 @@ import type { DistanceUnit } from '@/model/units';
 
 import {
   CLICKS_PATTERN,
-  isComment,
+  isSetAside,
   problem,
   SCALE_UNIT_PATTERN,
   STARTS_WITH_ERROR,
@@ -111,7 +111,7 @@ export function readLooseLine(
   aboveTheMarks: boolean,
   columnUnit: DistanceUnit | null = null,
 ): Finding {
-  if (isComment(line) || !/[\p{L}\d]/u.test(line)) return { kind: 'heading', unit: null };
+  if (isSetAside(line)) return { kind: 'heading', unit: null };
   if (line.length > MAX_LINE_LENGTH)
     return problem(`it is longer than ${MAX_LINE_LENGTH} characters`);
 

@@ -2,7 +2,7 @@
 import Papa from 'papaparse';
 
 import {
-  isComment,
+  isSetAside,
   problem,
   splitDistance,
   unitNamed,
@@ -102,7 +102,7 @@ function readRows(first: Header, lines: Line[], delimiter: string): FoundLine[] 
     const text = line.text.trim();
     const { distance, headerUnit } = header.groups[0]!;
     const isTyped = delimiter === SPACES && header.roles.length === 2 && distance === 0;
-    if (isTyped || cells.length === 1 || isComment(text) || !/[\p{L}\d]/u.test(text)) {
+    if (isTyped || cells.length === 1 || isSetAside(text)) {
       return { ...line, ...readLooseLine(text, false, headerUnit) };
     }
     return { ...line, ...readRow(header, cells, delimiter) };

@@ -3,6 +3,7 @@ import * as fc from 'fast-check';
 import { anyConfiguration, between } from '@test/support/arbitraries';
 import { configuration, valueOf } from '@test/support/configurations';
 import { firstTape, pdfPages, rulerMm } from '@test/support/pdf-lines';
+import { PRINT_OPTIONS, textsOf } from '@test/support/printouts';
 import { ARROW, SIGHT } from '@test/support/records';
 import { referenceOffsetMm } from '@test/support/reference-solver';
 
@@ -12,21 +13,12 @@ import { toHtml } from './html';
 import { toPdf } from './pdf';
 import { correctedPrintScale, layOutTape } from './tape-layout';
 
-const OPTIONS = {
-  paper: 'A4',
-  tapeWidthMm: 10,
-  pointer: 'left',
-  printScale: 1,
-  copies: 1,
-  ladderStepFps: null,
-  printedAt: '2027-01-06T12:00:00Z',
-};
 const ANCHORED = { anchorDistance: 20, anchorValue: 14 };
 const layout = (overrides, options) =>
-  valueOf(layOutTape(configuration({ ...ANCHORED, ...overrides }), { ...OPTIONS, ...options }));
+  valueOf(
+    layOutTape(configuration({ ...ANCHORED, ...overrides }), { ...PRINT_OPTIONS, ...options }),
+  );
 const printed = async (...choices) => pdfPages(await toPdf(layout(...choices)));
-const textsOf = ({ pages }) =>
-  pages.flat().flatMap((shape) => (shape.kind === 'text' ? [shape.text] : []));
 const offsetMm = (yards, arrow = ARROW) => referenceOffsetMm(SIGHT, arrow, yards * 0.9144);
 
 test.each([
@@ -119,7 +111,7 @@ test('whatever the bow and the choices, lines stay on the page and labels never 
   });
   fc.assert(
     fc.property(anyConfiguration, options, (config, choices) => {
-      const result = layOutTape(config, { ...OPTIONS, ...choices });
+      const result = layOutTape(config, { ...PRINT_OPTIONS, ...choices });
       fc.pre(result.ok);
       const { pages, widthMm, heightMm } = result.value;
       for (const shapes of pages) {
